@@ -1,0 +1,2 @@
+class OperatorError(Exception):
+    """Refused input or configuration. Commands print the message without a traceback."""
