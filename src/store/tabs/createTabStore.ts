@@ -1,0 +1,140 @@
+import { getHost } from 'src/domain/address/parseUrl';
+import { getNextUpdatedAt } from 'src/domain/getNextUpdatedAt';
+import {
+  closeTabs,
+  haveClosedAllPrivateTabs,
+  removeTabs,
+  reopenClosedTab,
+  undoClose,
+} from 'src/domain/tabs/closeTabs';
+import type { Tab } from 'src/domain/tabs/tab';
+import {
+  arrangeTabs,
+  createTab,
+  getActiveTab,
+  getModeTabs,
+  openTab,
+  selectAdjacentTab,
+  selectMode,
+  selectTab,
+  type TabSet,
+} from 'src/domain/tabs/tabSet';
+import type { StoreContext } from 'src/store/createStoreContext';
+import { createTabPersistence } from 'src/store/tabs/createTabPersistence';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+type TabChanges = Partial<Pick<Tab, 'url' | 'title' | 'faviconUrl' | 'scrollY' | 'zoomLevel'>>;
+export type RemoteTab = Pick<Tab, 'id' | 'url' | 'host' | 'title' | 'createdAt' | 'updatedAt'>;
+
+interface TabState extends TabSet {
+  /** Opens and selects a blank tab, by default last in the current mode, and returns its id. */
+  openBlankTab(options?: { isPrivate?: boolean; position?: number }): string;
+  selectTab(tabId: string): void;
+  selectAdjacentTab(step: 1 | -1): void;
+  setPrivateMode(isPrivate: boolean): void;
+  updateTab(tabId: string, changes: TabChanges): void;
+  closeTab(tabId: string): void;
+  /** Closes the tabs of the current mode. */
+  closeAllTabs(): void;
+  reopenClosedTab(): void;
+  removeClosedTabs(range: { startTime: number; endTime: number }): void;
+  /** Adds new tabs last. Ignores a change to the active tab. */
+  applyRemoteTabs(changes: { savedTabs: RemoteTab[]; deletedTabIds: string[] }): void;
+}
+
+export type TabStore = StoreApi<TabState>;
+
+function applyTabChanges(tab: Tab, changes: TabChanges, currentTime: number): Tab {
+  const changedTab = { ...tab, ...changes };
+  if (changedTab.url === tab.url && changedTab.title === tab.title) {
+    return changedTab;
+  }
+  const updatedAt = getNextUpdatedAt(currentTime, tab.updatedAt);
+  return { ...changedTab, host: getHost(changedTab.url), updatedAt };
+}
+
+export function createTabStore({ services, database, settings, toasts }: StoreContext): TabStore {
+  const { getTime } = services.clock;
+  const persistence = createTabPersistence(database);
+  const storedTabSet = persistence.readTabSet(getTime());
+
+  function closeWithUndo(tabIds: string[], message: string): void {
+    const beforeClose = store.getState();
+    store.setState(closeTabs(beforeClose, new Set(tabIds), getTime()));
+    const afterClose = store.getState();
+    if (afterClose.closedTabs === beforeClose.closedTabs) {
+      return;
+    }
+    const restoreTabs = (): void =>
+      store.setState(state =>
+        // A reopen or a history clear has changed the stack that this undo would restore.
+        state.closedTabs === afterClose.closedTabs
+          ? undoClose(state, { beforeClose, afterClose }, getTime())
+          : state,
+      );
+    toasts.getState().showToast({ message, action: { label: 'Undo', onPress: restoreTabs } });
+  }
+
+  const store = createStore<TabState>((set, get) => ({
+    ...selectMode(storedTabSet, settings.getState().privateMode, getTime()),
+
+    openBlankTab({ isPrivate = getActiveTab(get()).isPrivate, position } = {}) {
+      const tab = createTab(getTime(), { isPrivate });
+      set(openTab(get(), tab, position));
+      return tab.id;
+    },
+    selectTab: tabId => set(selectTab(get(), tabId)),
+    selectAdjacentTab: step => set(selectAdjacentTab(get(), step)),
+    setPrivateMode: isPrivate => set(selectMode(get(), isPrivate, getTime())),
+    updateTab(tabId, changes) {
+      const tabs = get().tabs.map(tab =>
+        tab.id === tabId ? applyTabChanges(tab, changes, getTime()) : tab,
+      );
+      set({ tabs });
+    },
+    closeTab: tabId => closeWithUndo([tabId], 'Tab closed'),
+    closeAllTabs() {
+      const tabIds = getModeTabs(get(), getActiveTab(get()).isPrivate).map(tab => tab.id);
+      closeWithUndo(tabIds, tabIds.length === 1 ? 'Tab closed' : `${tabIds.length} tabs closed`);
+    },
+    reopenClosedTab() {
+      const tabSet = reopenClosedTab(get(), getTime());
+      if (tabSet) {
+        set(tabSet);
+        toasts.getState().dismissToast();
+      } else {
+        toasts.getState().showToast({ message: 'No closed tabs' });
+      }
+    },
+    removeClosedTabs({ startTime, endTime }) {
+      const closedTabs = get().closedTabs.filter(
+        ({ closedAt }) => closedAt < startTime || closedAt > endTime,
+      );
+      set({ closedTabs });
+    },
+    applyRemoteTabs({ savedTabs, deletedTabIds }) {
+      const { activeTabId } = get();
+      const tabsById = new Map(get().tabs.map(tab => [tab.id, tab]));
+      for (const remoteTab of savedTabs.filter(({ id }) => id !== activeTabId)) {
+        const localTab = tabsById.get(remoteTab.id) ?? createTab(getTime());
+        const scrollY = localTab.url === remoteTab.url ? localTab.scrollY : 0;
+        tabsById.set(remoteTab.id, { ...localTab, ...remoteTab, scrollY });
+      }
+      const tabSet = { ...get(), tabs: arrangeTabs([...tabsById.values()]) };
+      set(removeTabs(tabSet, new Set(deletedTabIds.filter(id => id !== activeTabId)), getTime()));
+    },
+  }));
+
+  persistence.writeTabSet(store.getState());
+  store.subscribe((state, previousState) => {
+    persistence.writeTabSet(state);
+    const { isPrivate } = getActiveTab(state);
+    if (isPrivate !== settings.getState().privateMode) {
+      settings.getState().updateSettings({ privateMode: isPrivate });
+    }
+    if (haveClosedAllPrivateTabs(previousState, state)) {
+      services.pageEngine.resetPrivateDataStore();
+    }
+  });
+  return store;
+}
