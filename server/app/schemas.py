@@ -2,15 +2,13 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import TypeVar
 
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 from pydantic.json_schema import SkipJsonSchema
 
-T = TypeVar("T")
-# None is left out of the JSON body, so the OpenAPI type is optional and not nullable.
-Omittable = T | SkipJsonSchema[None]
+# None is left out of the JSON body, so in OpenAPI the field is optional and not nullable.
+Omitted = SkipJsonSchema[None]
 
 
 class ResponseModel(BaseModel):
@@ -48,20 +46,20 @@ class UrlRule(ResponseModel):
     empty (the whole host) or starts with `/`, `^` or `:` and matches directly after the host.
     Without one, it matches anywhere in the URL, unless it starts with `|` (the start of the URL)
     or `||` (the start of any label of the host). Any other `|` is a literal character."""
-    if_domains: Omittable[tuple[str, ...]] = None
+    if_domains: tuple[str, ...] | Omitted = None
     """Applies only on pages of these domains and their subdomains. Never with `unlessDomains`."""
-    unless_domains: Omittable[tuple[str, ...]] = None
+    unless_domains: tuple[str, ...] | Omitted = None
     """Does not apply on pages of these domains or their subdomains. Never with `ifDomains`."""
 
 
 class NetworkRule(UrlRule):
     """Blocks, or as an exception allows, the requests that match all of its fields."""
 
-    is_third_party: Omittable[bool] = None
+    is_third_party: bool | Omitted = None
     """True for third-party requests only, false for first-party only. Omitted for both."""
-    resource_types: Omittable[tuple[ResourceType, ...]] = None
+    resource_types: tuple[ResourceType, ...] | Omitted = None
     """The request types that match. Omitted for every type."""
-    is_exception: Omittable[bool] = None
+    is_exception: bool | Omitted = None
     """True if the rule overrides every blocking rule, wherever either is in the array."""
 
 
@@ -74,7 +72,7 @@ class GenericHidingRule(ResponseModel):
 
     selectors: tuple[str, ...]
     """Validated CSS selectors, which are safe to join with commas."""
-    unless_domains: Omittable[tuple[str, ...]] = None
+    unless_domains: tuple[str, ...] | Omitted = None
     """Does not apply on these domains or their subdomains."""
 
 
@@ -85,7 +83,7 @@ class SiteHidingRule(ResponseModel):
     """Lower-case ASCII domain, matched with its subdomains."""
     selectors: tuple[str, ...]
     """Validated CSS selectors, which are safe to join with commas."""
-    unless_domains: Omittable[tuple[str, ...]] = None
+    unless_domains: tuple[str, ...] | Omitted = None
     """Subdomains of `domain` on which the rule does not apply."""
 
 
@@ -108,11 +106,11 @@ class Attribution(ResponseModel):
 
     authors: str
     """Whom to credit, such as `The EasyList authors`."""
-    url: Omittable[str] = None
+    url: str | Omitted = None
     """The authors' http(s) address, if the list states one."""
-    licence_name: Omittable[str] = None
+    licence_name: str | Omitted = None
     """The licence's name, such as `CC BY-SA 3.0`, if known."""
-    licence_url: Omittable[str] = None
+    licence_url: str | Omitted = None
     """The licence's http(s) address, if known."""
     is_converted: bool
     """True if the rules were converted from the authors' format, which the credit must say."""
@@ -121,9 +119,9 @@ class Attribution(ResponseModel):
 class RuleSetContent(ResponseModel):
     rules: list[NetworkRule]
     """Network rules, in no significant order."""
-    hiding_rules: Omittable[HidingRules] = None
+    hiding_rules: HidingRules | Omitted = None
     """Element hiding. Omitted if the lists have none."""
-    attribution: Omittable[list[Attribution]] = None
+    attribution: list[Attribution] | Omitted = None
     """Credits for the published lists. Omitted if no list names its authors or title."""
 
 

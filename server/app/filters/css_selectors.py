@@ -30,6 +30,8 @@ PROCEDURAL_PREFIXES = (
 )
 COMBINATORS = frozenset({">", "+", "~", ","})
 ATTRIBUTE_OPERATORS = frozenset({"=", "~=", "|=", "^=", "$=", "*="})
+# A single class or id, which most selectors are, needs no parser.
+PLAIN_SELECTOR = re.compile(r"[.#][A-Za-z_][A-Za-z0-9_-]*")
 FINAL_PSEUDO_ELEMENT = re.compile(r"(?<=[\w\])*])::?(?:before|after)$")
 
 
@@ -94,6 +96,8 @@ def are_valid_tokens(tokens: Sequence[Node], ancestors: tuple[str, ...]) -> bool
 
 def validate_selector(selector: str) -> None:
     """Raises SkippedFilterError unless WebKit accepts selector, also joined with others."""
+    if PLAIN_SELECTOR.fullmatch(selector):
+        return
     element_selector = FINAL_PSEUDO_ELEMENT.sub("", selector)
     if (
         len(selector) > MAX_SELECTOR_LENGTH
