@@ -1,0 +1,8 @@
+// Entry point of PAGE_SCRIPT_SOURCE, which runs at document start in the top frame of every page.
+import { installFaviconLookup } from 'src/pageScripts/installFaviconLookup';
+import { installFind } from 'src/pageScripts/find/installFind';
+import { installLinkLongPress } from 'src/pageScripts/installLinkLongPress';
+
+installFaviconLookup();
+installFind();
+installLinkLongPress();
