@@ -1,0 +1,13 @@
+import type { PreviewOptions } from 'dev/previewOptions';
+import type { SyncStore } from 'src/services/syncStore';
+import { createFakeSyncStore } from 'test/fakes/createFakeSyncStore';
+
+export function createPreviewSyncStore({ icloud, offline }: PreviewOptions): SyncStore {
+  const syncStore = createFakeSyncStore();
+  if (offline) {
+    syncStore.condition = 'offline';
+  } else if (icloud !== 'available') {
+    syncStore.condition = icloud;
+  }
+  return syncStore;
+}
