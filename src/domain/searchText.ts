@@ -4,16 +4,20 @@ import type { PageLink } from 'src/domain/pages/savedPage';
 const ADDRESS_PREFIX_PATTERN = /^(https?:\/\/)?(www\.)?/;
 
 export interface Searchable {
-  /** The result of `createSearchText`. It is computed once per record and never stored. */
+  /**
+   * The folded address without its scheme or `www.`, one space, and the folded title. It is
+   * computed once per record and never stored.
+   */
   searchText: string;
 }
 
-/** The folded address without its scheme or `www.`, one space, and the folded title. */
-export function createSearchText({ url, title }: PageLink): string {
-  return [url.toLowerCase().replace(ADDRESS_PREFIX_PATTERN, ''), foldText(title)].join(' ');
+export function addSearchText<Page extends PageLink>(page: Page): Page & Searchable {
+  const address = page.url.toLowerCase().replace(ADDRESS_PREFIX_PATTERN, '');
+  // A property after the spread would give each object its own hidden class, which slows searches.
+  return { searchText: [address, foldText(page.title)].join(' '), ...page };
 }
 
-/** The distinct words of `query`, in the form that `createSearchText` produces. */
+/** The distinct words of `query`, in the same form as `searchText`. */
 export function getSearchTerms(query: string): string[] {
   const terms = foldText(query)
     .split(/\s+/)

@@ -7,7 +7,7 @@ import {
   type NewBookmark,
 } from 'src/domain/bookmarks/bookmark';
 import { createSavedPage, type PageLink } from 'src/domain/pages/savedPage';
-import { createSearchText } from 'src/domain/searchText';
+import { addSearchText } from 'src/domain/searchText';
 import { createBookmarkIndex } from 'src/store/bookmarks/createBookmarkIndex';
 import type { StoreContext } from 'src/store/createStoreContext';
 import {
@@ -69,7 +69,7 @@ export function createBookmarkStore(context: StoreContext): BookmarkStore {
       area: 'bookmarks',
       name: 'bookmark',
       schema: bookmarkRecordSchema,
-      createItem: record => ({ ...record, searchText: createSearchText(record) }),
+      createItem: addSearchText,
       getSortTime: bookmark => bookmark.createdAt,
       onItemChange: index.replaceBookmark,
       onItemsChange: bookmarks =>

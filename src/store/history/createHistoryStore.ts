@@ -17,7 +17,7 @@ import {
 } from 'src/domain/history/historyEntry';
 import { normalizeTitle } from 'src/domain/pages/recordLimits';
 import { createSavedPage, type PageLink, type SavedPage } from 'src/domain/pages/savedPage';
-import { createSearchText } from 'src/domain/searchText';
+import { addSearchText } from 'src/domain/searchText';
 import { createEmitter } from 'src/services/createEmitter';
 import type { StoreContext } from 'src/store/createStoreContext';
 import {
@@ -75,7 +75,7 @@ export function createHistoryStore(context: StoreContext): HistoryStore {
       area: 'history',
       name: 'entry',
       schema: historyRecordSchema,
-      createItem: record => ({ ...record, searchText: createSearchText(record) }),
+      createItem: addSearchText,
       getSortTime: entry => entry.visitedAt,
       isObsolete,
       onItemsChange: entries => set({ isLoaded: true, entries }),
