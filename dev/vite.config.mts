@@ -1,9 +1,14 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import path from 'node:path';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { defineConfig, type Plugin } from 'vite';
-// Vite loads this file before any alias exists, so dev/relay and dev/sites use relative imports.
-import { createRelayPlugin } from './relay/createRelayPlugin';
+
+// Vite's configuration loader does not resolve absolute imports; tsx does.
+const { createRelayPlugin }: typeof import('dev/relay/createRelayPlugin') = requireTypeScript(
+  './relay/createRelayPlugin.ts',
+  import.meta.url,
+);
 
 const PROJECT_DIRECTORY = path.dirname(import.meta.dirname);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
@@ -44,7 +49,12 @@ export default defineConfig(({ mode }) => {
     port: PREVIEW_PORT,
     strictPort: true,
     cors: false,
-    proxy: { '^/api/': { target: `http://127.0.0.1:${API_PORT}`, rewrite: removeApiPrefix } },
+    proxy: {
+      '^/api/': {
+        target: `http://127.0.0.1:${API_PORT}`,
+        rewrite: (url: string) => url.slice('/api'.length),
+      },
+    },
   };
   return {
     root: import.meta.dirname,
@@ -79,7 +89,3 @@ export default defineConfig(({ mode }) => {
     preview: serverOptions,
   };
 });
-
-function removeApiPrefix(requestPath: string): string {
-  return requestPath.slice('/api'.length);
-}

@@ -1,6 +1,6 @@
+import { SESSION_PATH } from 'dev/relay/protocol';
+import { startRelay } from 'dev/relay/startRelay';
 import type { Plugin, PreviewServer, ViteDevServer } from 'vite';
-import { SESSION_PATH } from './protocol';
-import { startRelay } from './startRelay';
 
 async function attachRelay(server: ViteDevServer | PreviewServer): Promise<void> {
   const previewHosts = ['127.0.0.1', 'localhost'].map(

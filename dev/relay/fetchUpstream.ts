@@ -1,5 +1,5 @@
-import { fetchSampleSite } from '../sites/fetchSampleSite';
-import type { RelayFailure, RelayOutcome, ResponseMetadata } from './protocol';
+import type { RelayFailure, RelayOutcome, ResponseMetadata } from 'dev/relay/protocol';
+import { fetchSampleSite } from 'dev/sites/fetchSampleSite';
 
 const MAX_REDIRECT_COUNT = 20;
 const LOOPBACK_HOSTS = ['127.0.0.1', '[::1]', 'localhost'];

@@ -1,9 +1,9 @@
+import { fetchUpstream } from 'dev/relay/fetchUpstream';
+import { OUTCOME_HEADER, type RelaySession } from 'dev/relay/protocol';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { Writable } from 'node:stream';
-import { fetchUpstream } from './fetchUpstream';
-import { OUTCOME_HEADER, type RelaySession } from './protocol';
 
 interface RelayOptions {
   /** The only origins that may read a response. */

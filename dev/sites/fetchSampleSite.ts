@@ -1,9 +1,10 @@
+import type { RelayFailure } from 'dev/relay/protocol';
+import { FILES_BODY, fetchSampleFile } from 'dev/sites/fetchSampleFile';
+import { NEWS_BODY, NEWS_TITLE } from 'dev/sites/newsArticle';
+import { renderFavicon, renderPage } from 'dev/sites/renderPage';
+import { SAMPLE_SITES, type SampleSite } from 'dev/sites/sampleSites';
 import { setTimeout } from 'node:timers/promises';
-import type { RelayFailure } from '../relay/protocol';
-import { FILES_BODY, fetchSampleFile } from './fetchSampleFile';
-import { NEWS_BODY, NEWS_TITLE } from './newsArticle';
-import { escapeHtml, renderFavicon, renderPage } from './renderPage';
-import { SAMPLE_SITES, type SampleSite } from './sampleSites';
+import { escapeHtml } from 'src/domain/escapeHtml';
 
 const TIMEOUT_DELAY_MS = 1000;
 const SLOW_PAGE_DELAY_MS = 3000;

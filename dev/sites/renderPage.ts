@@ -1,3 +1,5 @@
+import { escapeHtml } from 'src/domain/escapeHtml';
+
 export interface SiteIdentity {
   name: string;
   color: string;
@@ -17,10 +19,6 @@ svg { display: block; width: 100%; border-radius: 12px }
 form { display: flex; gap: 8px; margin: 16px 0 }
 input { flex: 1; min-width: 0 }
 input, button { padding: 10px 14px; border: 1px solid #a1a1aa; border-radius: 10px; font: inherit }`;
-
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
-}
 
 /** `title` is text and `body` is HTML. A page that is not responsive has no viewport element. */
 export function renderPage(

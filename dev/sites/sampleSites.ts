@@ -1,4 +1,4 @@
-import type { SiteIdentity } from './renderPage';
+import type { SiteIdentity } from 'dev/sites/renderPage';
 
 export interface SampleSite extends SiteIdentity {
   /** Page titles by path. Every other path has the site's name as its title. */

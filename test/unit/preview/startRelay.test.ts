@@ -111,5 +111,5 @@ test.each([
 test('escapes a search query in a sample page', async () => {
   const { body } = await requestRelay('https://wiki.example/search?q=<script>');
 
-  expect(body).toContain('Results for &#60;script&#62;');
+  expect(body).toContain('Results for &lt;script&gt;');
 });
