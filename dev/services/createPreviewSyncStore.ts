@@ -9,5 +9,7 @@ export function createPreviewSyncStore({ icloud, offline }: PreviewOptions): Syn
   } else if (icloud !== 'available') {
     syncStore.condition = icloud;
   }
-  return syncStore;
+  // The cloud is empty after a reload. With an unchanged zone id, its records would count as deleted.
+  const launchId = crypto.randomUUID();
+  return { ...syncStore, getZoneId: async () => `${await syncStore.getZoneId()}/${launchId}` };
 }
