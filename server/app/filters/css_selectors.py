@@ -10,7 +10,6 @@ from collections.abc import Sequence
 import soupsieve
 import tinycss2
 from tinycss2.ast import Node
-from tinycss2.nth import parse_nth
 
 from app.filters.skipping import SkippedFilterError, SkipReason
 
@@ -23,6 +22,7 @@ PSEUDO_CLASSES = frozenset(
 )
 SELECTOR_FUNCTIONS = frozenset({"has", "is", "not", "where"})
 NTH_FUNCTIONS = frozenset({"nth-child", "nth-last-child", "nth-of-type", "nth-last-of-type"})
+NTH_ARGUMENT = re.compile(r"odd|even|[+-]?[0-9]+|[+-]?[0-9]*n( *[+-] *[0-9]+)?")
 STYLE_FUNCTIONS = frozenset({"style", "remove", "remove-attr", "remove-class"})
 PROCEDURAL_PREFIXES = (
     *("-abp-", "contains", "has-text", "if", "matches-", "min-text-length", "nth-ancestor"),
@@ -56,7 +56,8 @@ def is_valid_function(token: Node, ancestors: tuple[str, ...]) -> bool:
     if name.startswith(PROCEDURAL_PREFIXES) or (name == "has" and "has" in ancestors):
         raise SkippedFilterError(SkipReason.PROCEDURAL)
     if name in NTH_FUNCTIONS:
-        return parse_nth(token.arguments) is not None
+        argument = "".join(item.serialize() for item in token.arguments)
+        return NTH_ARGUMENT.fullmatch(argument.strip(" ")) is not None
     return (
         name in SELECTOR_FUNCTIONS
         and len(ancestors) < MAX_NESTING_DEPTH

@@ -76,7 +76,8 @@ def test_keeps_a_valid_selector(selector):
     [
         *("#1ad", ".1ad", ".ad,", ".ad >", "> .ad", "a > > b", "a,,b", ".ad\\", ".ad/*", "a|b"),
         *("a[b", 'a[b="c', "a[b=1]", "a[b!=c]", "a:not(b", "a:not()", "a:has(b,)", "a:has(b >)"),
-        *("a:unknown", "a::before b", "a:nth-child(x)", "a:", "& a", "@import a", "a;b"),
+        *("a:unknown", "a::before b", "a:nth-child(+)", "a:", "& a", "@import a", "a;b"),
+        "a:nth-child(2n-)",
         "a" + ":not(" * 500 + "b" + ")" * 500,
     ],
 )
