@@ -1,0 +1,63 @@
+import { matchesAnyUrl } from 'src/domain/blocking/createUrlFilters';
+import {
+  encodeNetworkRule,
+  TOP_FRAME_EXCEPTION,
+  TRAILING_DOT_BLOCK,
+} from 'src/domain/blocking/encodeWebKitRule';
+import { splitIntoLists, type CompiledRules, type ForEach } from 'src/domain/blocking/ruleList';
+import { networkRuleSchema, type NetworkRule } from 'src/domain/blocking/ruleSchemas';
+import { selectExceptions, type EncodedRule } from 'src/domain/blocking/selectExceptions';
+
+/** As a block, such a rule would break every page; as an exception, it would undo every block. */
+function matchesEverything({ host, pattern, resourceTypes, ifDomains }: NetworkRule): boolean {
+  return matchesAnyUrl(host, pattern) && !resourceTypes && !ifDomains;
+}
+
+/** WebKit compiles a list faster when its rules are of one kind and their hosts start alike. */
+function getSortKey({ host, pattern, isThirdParty, resourceTypes }: NetworkRule): string {
+  if (host === '') {
+    return 'pattern';
+  }
+  const hostKind = isThirdParty === undefined && !resourceTypes ? 'host' : 'host with options';
+  return `${pattern === '' ? hostKind : 'path'}:${host.charAt(0)}`;
+}
+
+/**
+ * An exception only cancels rules of its own list, so each list repeats the exceptions that concern
+ * its blocks.
+ */
+export async function compileNetworkRules(
+  values: unknown[],
+  forEach: ForEach,
+): Promise<CompiledRules> {
+  const blocksBySortKey = new Map<string, EncodedRule[]>();
+  const exceptions: EncodedRule[] = [];
+  let ruleCount = 0;
+
+  function getBlockGroup(rule: NetworkRule): EncodedRule[] {
+    const sortKey = getSortKey(rule);
+    const blocks = blocksBySortKey.get(sortKey) ?? [];
+    blocksBySortKey.set(sortKey, blocks);
+    return blocks;
+  }
+
+  await forEach(values, value => {
+    const rule = networkRuleSchema.safeParse(value).data;
+    if (rule && !matchesEverything(rule)) {
+      const group = rule.isException ? exceptions : getBlockGroup(rule);
+      encodeNetworkRule(rule).forEach(json => group.push({ host: rule.host, json }));
+      ruleCount += 1;
+    }
+  });
+
+  const groups = [...blocksBySortKey.keys()].sort().map(key => blocksBySortKey.get(key) ?? []);
+  if (groups.length > 0) {
+    groups.push([{ host: '', json: TRAILING_DOT_BLOCK }]);
+  }
+  const lists: string[][] = [];
+  for (const blocks of splitIntoLists(new Array<EncodedRule>().concat(...groups))) {
+    const rules = blocks.concat(await selectExceptions(blocks, exceptions, forEach));
+    lists.push([...rules.map(rule => rule.json), TOP_FRAME_EXCEPTION]);
+  }
+  return { lists, ruleCount };
+}

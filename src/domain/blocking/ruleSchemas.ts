@@ -1,0 +1,76 @@
+import { unvalidatedArraySchema } from 'src/domain/blocking/parseRulesResponse';
+import { z } from 'zod';
+
+const MAX_HOST_LENGTH = 253;
+const MAX_PATTERN_LENGTH = 2048;
+/** Each further `^` can double the number of states in WebKit's automaton. */
+const MAX_SEPARATOR_COUNT = 8;
+const MAX_SELECTOR_LENGTH = 4096;
+
+const DNS_NAME_OR_IPV6 = /^(?:[a-z\d_-]+(?:\.[a-z\d_-]+)*|\[[a-f\d:]+\])$/;
+const PRINTABLE_ASCII = /^[!-~]*$/;
+const HOST_BOUNDARY = /^(?:$|[/^:*])/;
+
+export const RESOURCE_TYPES = [
+  'document',
+  'image',
+  'style-sheet',
+  'script',
+  'font',
+  'media',
+  'fetch',
+  'websocket',
+  'ping',
+  'popup',
+  'other',
+] as const;
+
+function isValidHost(host: string): boolean {
+  return host.length <= MAX_HOST_LENGTH && DNS_NAME_OR_IPV6.test(host);
+}
+
+function isValidPattern(pattern: string): boolean {
+  return (
+    pattern.length <= MAX_PATTERN_LENGTH &&
+    PRINTABLE_ASCII.test(pattern) &&
+    pattern.split('^').length - 1 <= MAX_SEPARATOR_COUNT
+  );
+}
+
+const domainSchema = z.string().refine(isValidHost);
+const domainListSchema = z.array(domainSchema).min(1).optional();
+
+export const urlRuleSchema = z
+  .object({
+    host: z.string(),
+    pattern: z.string(),
+    ifDomains: domainListSchema,
+    unlessDomains: domainListSchema,
+  })
+  .refine(
+    ({ host, pattern, ifDomains, unlessDomains }) =>
+      (host === '' || (isValidHost(host) && HOST_BOUNDARY.test(pattern))) &&
+      isValidPattern(pattern) &&
+      !(ifDomains && unlessDomains),
+  );
+
+export const networkRuleSchema = urlRuleSchema.safeExtend({
+  isThirdParty: z.boolean().optional(),
+  resourceTypes: z.array(z.enum(RESOURCE_TYPES)).min(1).optional(),
+  isException: z.boolean().optional(),
+});
+
+export const genericHidingRuleSchema = z.object({
+  selectors: unvalidatedArraySchema,
+  unlessDomains: domainListSchema,
+});
+
+export const siteHidingRuleSchema = genericHidingRuleSchema.extend({ domain: domainSchema });
+
+export type HidingRule = z.infer<typeof genericHidingRuleSchema> & { domain?: string };
+export type NetworkRule = z.infer<typeof networkRuleSchema>;
+
+/** WebKit checks the CSS syntax itself, and drops a rule whose selector it cannot parse. */
+export function isUsableSelector(selector: unknown): selector is string {
+  return typeof selector === 'string' && selector !== '' && selector.length <= MAX_SELECTOR_LENGTH;
+}
