@@ -1,7 +1,13 @@
+import {
+  isNewerVersion,
+  SYNC_FORMAT_VERSION,
+  TOMBSTONE_PAYLOAD,
+  type Version,
+} from 'src/domain/sync/syncRecord';
 import { z } from 'zod';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
-const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
+export const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 
 export const liveRecordSchema = z.object({
   id: z.string(),
@@ -14,23 +20,20 @@ export const tombstoneSchema = liveRecordSchema.extend({ deleted: z.literal(true
 
 export type LiveRecord = z.infer<typeof liveRecordSchema>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
-type SyncedRecord = LiveRecord | Tombstone;
+export type SyncedRecord = LiveRecord | Tombstone;
 
 export function isTombstoneExpired(tombstone: Tombstone, currentTime: number): boolean {
   return currentTime - tombstone.updatedAt > TOMBSTONE_RETENTION_MS;
 }
 
-function serializeCanonically(record: SyncedRecord): string {
-  return JSON.stringify(record, Object.keys(record).sort());
+export function createVersion(record: SyncedRecord): Version {
+  const payload = record.deleted
+    ? TOMBSTONE_PAYLOAD
+    : JSON.stringify(record, Object.keys(record).sort());
+  return { formatVersion: SYNC_FORMAT_VERSION, updatedAt: record.updatedAt, payload };
 }
 
-/** Last writer wins. A tie goes to the tombstone, then by content, so that all devices agree. */
+/** Orders local records as the cloud orders their versions. */
 export function isNewerRecord(record: SyncedRecord, other: SyncedRecord): boolean {
-  if (record.updatedAt !== other.updatedAt) {
-    return record.updatedAt > other.updatedAt;
-  }
-  if (record.deleted !== other.deleted) {
-    return record.deleted;
-  }
-  return serializeCanonically(record) > serializeCanonically(other);
+  return isNewerVersion(createVersion(record), createVersion(other));
 }

@@ -40,7 +40,7 @@ export interface ChangePage {
 export interface SyncStore {
   getStatus(): Promise<AccountStatus>;
   /**
-   * Stores each record unless the cloud's version is newer by `isNewerRecord`. After a rejection
+   * Stores each record unless the cloud's version is newer by `isNewerVersion`. After a rejection
    * some records may be stored; repeating the call is safe.
    */
   pushRecords(records: SyncRecord[]): Promise<void>;

@@ -1,4 +1,4 @@
-import { isNewerRecord, type SyncRecord } from 'src/domain/sync/syncRecord';
+import { isNewerVersion, type SyncRecord } from 'src/domain/sync/syncRecord';
 import { SyncError, type ChangePage } from 'src/services/syncStore';
 
 /** One iCloud account's private database. Devices share it through `createFakeSyncStore`. */
@@ -72,7 +72,7 @@ export function createFakeCloud(accountId = 'account-1'): FakeCloud {
     saveRecord(record) {
       assertZoneExists();
       const storedRecord = recordsById.get(record.id);
-      if (!storedRecord || isNewerRecord(record, storedRecord)) {
+      if (!storedRecord || isNewerVersion(record, storedRecord)) {
         recordsById.set(record.id, record);
         logChange(record.id);
       }

@@ -39,6 +39,8 @@ interface BookmarkState {
   collection: SyncedCollection<BookmarkRecord, Bookmark>;
   loadBookmarks(): Promise<void>;
   findBookmark(kind: BookmarkKind, url: string): Bookmark | undefined;
+  /** More than one only until sync has merged them. */
+  findDuplicates(kind: BookmarkKind, url: string): Bookmark[];
   saveBookmark(
     kind: BookmarkKind,
     link: PageLink,
@@ -97,6 +99,7 @@ export function createBookmarkStore(context: StoreContext): BookmarkStore {
       collection,
       loadBookmarks: collection.loadRecords,
       findBookmark,
+      findDuplicates: index.findBookmarks,
 
       async saveBookmark(kind, link) {
         const page = createSavedPage(link);

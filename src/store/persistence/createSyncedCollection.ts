@@ -30,7 +30,7 @@ interface CollectionOptions<Value, Item> {
   isObsolete?(record: Value): boolean;
   /** Called for each record at once, also during a bulk operation. */
   onItemChange?(previousItem: Item | undefined, item: Item | undefined): void;
-  /** Called with the live items, newest first, once per operation. */
+  /** Called with the live items, newest first, once per operation that changes them. */
   onItemsChange?(items: Item[]): void;
 }
 
@@ -57,8 +57,12 @@ export interface SyncedCollection<Value extends LiveRecord, Item> {
   deleteRecords(ids: Iterable<string>): Promise<boolean>;
   /** Keeps the newer version of each record. Stops at a failed write and resolves to false. */
   applyRemoteRecords(records: Iterable<Value | Tombstone>): Promise<boolean>;
+  /** Leaves no tombstone, and skips a record that has changed since it was read. */
+  removeRecords(records: (Value | Tombstone)[]): Promise<void>;
   /** Removes obsolete records and expired tombstones. */
   removeObsoleteRecords(): Promise<void>;
+  /** While `condition` returns true, only `removeRecords` removes an expired tombstone. */
+  retainTombstonesWhile(condition: () => boolean): void;
   removeQuarantinedRecords(): void;
   /** Records that `applyRemoteRecords` writes are not reported. */
   subscribeToLocalChanges(listener: (change: LocalChange<Value>) => void): () => void;
@@ -78,10 +82,12 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
   const list = createSortedList(options.getSortTime);
   const localChanges = createEmitter<LocalChange<Value>>();
   let loadPromise: Promise<void> | undefined;
+  let publishedItems: Item[] | undefined;
+  let retainsTombstones = () => false;
 
   function isObsolete(record: StoredRecord): boolean {
     return record.deleted
-      ? isTombstoneExpired(record, services.clock.getTime())
+      ? !retainsTombstones() && isTombstoneExpired(record, services.clock.getTime())
       : (options.isObsolete?.(record) ?? false);
   }
 
@@ -114,10 +120,17 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
     return true;
   }
 
+  function publishItems(): void {
+    if (publishedItems !== list.getSnapshot()) {
+      publishedItems = list.getSnapshot();
+      options.onItemsChange?.(publishedItems);
+    }
+  }
+
   function putRecord(draft: StoredRecord): boolean {
     const isWritten = writeLocalRecord(draft, list.setItem);
     if (isWritten) {
-      options.onItemsChange?.(list.getSnapshot());
+      publishItems();
     }
     return isWritten;
   }
@@ -140,7 +153,7 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
 
   async function publishStagedItems(): Promise<void> {
     await list.flushStagedItems();
-    options.onItemsChange?.(list.getSnapshot());
+    publishItems();
   }
 
   async function readStoredRecords(): Promise<void> {
@@ -174,6 +187,19 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
     return isComplete;
   }
 
+  async function removeMatchingRecords(
+    records: Iterable<StoredRecord>,
+    shouldRemove: (record: StoredRecord) => boolean,
+  ): Promise<void> {
+    await loadRecords();
+    await forEachInSlices(records, record => {
+      if (shouldRemove(record)) {
+        removeRecord(record);
+      }
+    });
+    await publishStagedItems();
+  }
+
   function createTombstone(id: string): Tombstone {
     return { id, updatedAt: services.clock.getTime(), deleted: true };
   }
@@ -205,14 +231,11 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
     deleteRecords: ids =>
       writeInSlices(ids, id => !getLiveRecord(id) || writeLocalRecord(createTombstone(id))),
     applyRemoteRecords: records => writeInSlices(records, applyRemoteRecord),
-    async removeObsoleteRecords() {
-      await loadRecords();
-      await forEachInSlices(recordsById.values(), record => {
-        if (isObsolete(record)) {
-          removeRecord(record);
-        }
-      });
-      await publishStagedItems();
+    removeRecords: records =>
+      removeMatchingRecords(records, record => recordsById.get(record.id) === record),
+    removeObsoleteRecords: () => removeMatchingRecords(recordsById.values(), isObsolete),
+    retainTombstonesWhile(condition) {
+      retainsTombstones = condition;
     },
     removeQuarantinedRecords: table.removeQuarantinedRecords,
     subscribeToLocalChanges: localChanges.subscribe,

@@ -29,7 +29,8 @@ export function createCloudKitAdapter(cloudKit: Spec): SyncStore {
     const marker = {
       id: MARKER_RECORD_NAME,
       formatVersion: SYNC_FORMAT_VERSION,
-      updatedAt: 0,
+      // A new zone id replaces the mark of a deletion.
+      updatedAt: zoneId === DELETED_ZONE_ID ? 0 : 1,
       payload: zoneId,
     };
     assertNoErrors(await saveNewerRecords(cloudKit, [marker]), expectedCodes);

@@ -1,5 +1,5 @@
 import type { CloudKitError, Spec } from 'modules/pollex-native/specs/NativePollexCloudKit';
-import { isNewerRecord, type SyncRecord } from 'src/domain/sync/syncRecord';
+import { isNewerVersion, type SyncRecord } from 'src/domain/sync/syncRecord';
 import { CK_ERROR } from 'src/services/ios/cloudKit/cloudKitErrors';
 import { decodeRecord, encodeContents } from 'src/services/ios/cloudKit/recordContents';
 import { sendRequest } from 'src/services/ios/cloudKit/sendRequest';
@@ -22,7 +22,7 @@ async function fetchAndSave(cloudKit: Spec, records: SyncRecord[]): Promise<Clou
   const serverRecords = new Map(fetched.records.map(record => [record.recordName, record]));
   const recordsToSave = records.flatMap(record => {
     const serverRecord = serverRecords.get(record.id);
-    if (serverRecord && !isNewerRecord(record, decodeRecord(serverRecord))) {
+    if (serverRecord && !isNewerVersion(record, decodeRecord(serverRecord))) {
       return [];
     }
     const systemFields = serverRecord?.systemFields ?? '';
