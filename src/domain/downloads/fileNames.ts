@@ -1,10 +1,10 @@
 import { parseWebUrl } from 'src/domain/address/parseUrl';
-import { countUtf8Bytes } from 'src/domain/pageMessages/countUtf8Bytes';
+import { countUtf8Bytes } from 'src/domain/countUtf8Bytes';
 
 const DEFAULT_FILE_NAME = 'download';
 const MAX_FILE_NAME_BYTES = 255;
 /** Control, line separator and bidirectional characters, and unpaired surrogates. */
-const UNSAFE_CHARACTER_PATTERN = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}\p{Cs}]/gu;
+const UNSAFE_CHARACTER_PATTERN = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}\p{Cs}]/u;
 const EXTENSION_PATTERN = /(\.tar)?\.[^.\s]{1,32}$/i;
 
 function truncateToBytes(text: string, maxByteCount: number): string {
@@ -31,8 +31,9 @@ function fitFileName(fileName: string, suffix: string): string {
 /** Returns a visible, non-empty name that stays inside the directory to which it is appended. */
 export function sanitizeFileName(suggestedName: string): string {
   const lastSegment = suggestedName.split(/[/\\]/).pop() ?? '';
-  const fileName = lastSegment
-    .replace(UNSAFE_CHARACTER_PATTERN, '')
+  const fileName = Array.from(lastSegment)
+    .filter(character => !UNSAFE_CHARACTER_PATTERN.test(character))
+    .join('')
     .replace(/^[.\s]+/, '')
     .trimEnd();
   return fitFileName(fileName || DEFAULT_FILE_NAME, '');

@@ -1,4 +1,4 @@
-import { countUtf8Bytes } from 'src/domain/pageMessages/countUtf8Bytes';
+import { countUtf8Bytes } from 'src/domain/countUtf8Bytes';
 
 export const MAX_MESSAGE_BYTES = 64 * 1024;
 export const MAX_ARTICLE_MESSAGE_BYTES = 5 * 1024 * 1024;

@@ -1,7 +1,7 @@
 const BODY_FONT_SIZE_PIXELS = 19;
 const TITLE_FONT_SIZE_PIXELS = 30;
-/** As in Dynamic Type, a title grows more slowly than body text, so that its words still fit. */
-const TITLE_SCALE_RATIO = 0.45;
+/** As in Dynamic Type, the header grows more slowly than body text, so that its words still fit. */
+const TITLE_SCALE_RATIO = 0.6;
 
 export interface ReaderAppearance {
   colors: { background: string; text: string; secondaryText: string; link: string; fill: string };
@@ -31,6 +31,7 @@ header p, figcaption, caption, .notice {
   color: ${colors.secondaryText};
   font: 0.76rem/1.45 var(--sans-serif);
 }
+header p, .notice { font-size: ${(titleSize / 2).toFixed(1)}px; }
 header .site { color: ${colors.link}; font-weight: 600; }
 .notice { margin-bottom: 24px; padding: 12px 16px; border-radius: 12px; background: ${colors.fill}; }
 p, ul, ol, dl { margin: 0 0 1.1em; }

@@ -1,10 +1,10 @@
 import type { PageCommand } from 'src/domain/pageMessages/pageCommand';
 import { postToApp } from 'src/pageScripts/bridge';
 import { buildTextIndex, type TextIndex } from 'src/pageScripts/find/buildTextIndex';
-import { createMatchHighlighter } from 'src/pageScripts/find/createMatchHighlighter';
+import type { MatchHighlighter } from 'src/pageScripts/find/createMatchHighlighter';
 import { createMatchScroller, getVisibleArea } from 'src/pageScripts/find/createMatchScroller';
 import { findFirstIndex } from 'src/pageScripts/find/findFirstIndex';
-import { createMatchRange, findMatches, type Match } from 'src/pageScripts/find/findMatches';
+import { findMatches } from 'src/pageScripts/find/findMatches';
 
 const REFRESH_DELAY_MS = 300;
 const OBSERVER_OPTIONS = { attributes: true, characterData: true, childList: true, subtree: true };
@@ -18,8 +18,7 @@ export interface FindSession {
 }
 
 /** Indexes the page once, and again after it changes, until `close`. */
-export function createFindSession(): FindSession {
-  const highlighter = createMatchHighlighter();
+export function createFindSession(highlighter: MatchHighlighter): FindSession {
   const scroller = createMatchScroller();
   const observer = new MutationObserver(() => {
     refreshTimerId ??= window.setTimeout(refreshResult, REFRESH_DELAY_MS);
@@ -27,10 +26,10 @@ export function createFindSession(): FindSession {
   let refreshTimerId: number | undefined;
   let request: FindRequest = { type: 'findText', requestId: '', query: '', obscuredHeight: 0 };
   let index = indexPage();
-  let matches: Match[] = [];
+  let matches = findMatches(index, request.query);
   let activeIndex = 0;
   /** A live range, which follows the active match while the page changes. */
-  let activeRange: Range | null = null;
+  let activeRange = new Range();
 
   function stopObserving(): void {
     observer.disconnect();
@@ -45,44 +44,39 @@ export function createFindSession(): FindSession {
     return textIndex;
   }
 
-  /** Returns -1 when the text of the active match is no longer in the page. */
+  /** Keeps the active match if its text is still in the page, and otherwise its ordinal. */
   function locateActiveMatch(): number {
-    const node = activeRange?.endContainer;
-    const nodeOffset = index.nodeOffsets[index.nodes.findIndex(candidate => candidate === node)];
-    if (!activeRange || nodeOffset === undefined) {
-      return -1;
-    }
-    const end = nodeOffset + activeRange.endOffset;
-    return matches.findIndex(match => match.end === end);
+    const { endContainer, endOffset } = activeRange;
+    const nodeOffset = index.nodeOffsets[index.nodes.findIndex(node => node === endContainer)];
+    const matchIndex =
+      nodeOffset === undefined ? -1 : matches.endOffsets.indexOf(nodeOffset + endOffset);
+    const lastIndex = Math.max(matches.endOffsets.length - 1, 0);
+    return matchIndex === -1 ? Math.min(activeIndex, lastIndex) : matchIndex;
   }
 
   function updateStaleIndex(): void {
-    if (refreshTimerId === undefined && observer.takeRecords().length === 0) {
-      return;
+    if (refreshTimerId !== undefined || observer.takeRecords().length > 0) {
+      index = indexPage();
+      matches = findMatches(index, request.query);
+      activeIndex = locateActiveMatch();
     }
-    index = indexPage();
-    matches = findMatches(index, request.query);
-    const locatedIndex = locateActiveMatch();
-    activeIndex =
-      locatedIndex === -1 ? Math.max(Math.min(activeIndex, matches.length - 1), 0) : locatedIndex;
   }
 
-  /** Wraps to the first match when every match is above the visible area. */
+  /** Returns the match count when every match is above the visible area. */
   function findFirstVisibleIndex(): number {
     const { top } = getVisibleArea(request.obscuredHeight);
-    const visibleIndex = findFirstIndex(
-      matches,
-      match => createMatchRange(index, match).getBoundingClientRect().bottom > top,
+    return findFirstIndex(
+      matches.endOffsets,
+      (_offset, matchIndex) =>
+        matches.createLiveRange(matchIndex).getBoundingClientRect().bottom > top,
     );
-    return visibleIndex === matches.length ? 0 : visibleIndex;
   }
 
   function showResult(): void {
-    const activeMatch = matches[activeIndex];
-    activeRange = activeMatch ? createMatchRange(index, activeMatch) : null;
-    highlighter.showMatches(index, matches, activeIndex);
-    const { requestId } = request;
-    postToApp({ type: 'findResultChanged', requestId, activeIndex, matchCount: matches.length });
+    activeRange = matches.createLiveRange(activeIndex);
+    highlighter.showMatches(index.roots, matches, activeIndex);
+    const matchCount = matches.endOffsets.length;
+    postToApp({ type: 'findResultChanged', requestId: request.requestId, activeIndex, matchCount });
   }
 
   function refreshResult(): void {
@@ -90,11 +84,12 @@ export function createFindSession(): FindSession {
     showResult();
   }
 
+  /** `matchIndex` wraps at both ends. */
   function activateMatch(matchIndex: number): void {
-    activeIndex = matchIndex;
-    const activeMatch = matches[activeIndex];
-    if (activeMatch) {
-      scroller.scrollToRange(createMatchRange(index, activeMatch), request.obscuredHeight);
+    const matchCount = matches.endOffsets.length;
+    activeIndex = matchCount === 0 ? 0 : (matchIndex + matchCount) % matchCount;
+    if (matchCount > 0) {
+      scroller.scrollToRange(matches.createLiveRange(activeIndex), request.obscuredHeight);
     }
     showResult();
   }
@@ -109,9 +104,7 @@ export function createFindSession(): FindSession {
     },
     moveToMatch(step) {
       updateStaleIndex();
-      activateMatch(
-        matches.length === 0 ? 0 : (activeIndex + step + matches.length) % matches.length,
-      );
+      activateMatch(activeIndex + step);
     },
     close() {
       stopObserving();

@@ -1,6 +1,5 @@
-import type { TextIndex } from 'src/pageScripts/find/buildTextIndex';
-import { getMatchRanges, type Match } from 'src/pageScripts/find/findMatches';
-import { adoptStyleSheet, createStyleSheet, removeStyleSheet } from 'src/pageScripts/styleSheets';
+import type { MatchList } from 'src/pageScripts/find/findMatches';
+import { adoptStyleSheet, createStyleSheet } from 'src/pageScripts/styleSheets';
 
 const MATCH_HIGHLIGHT_NAME = 'pollex-match';
 const ACTIVE_HIGHLIGHT_NAME = 'pollex-active-match';
@@ -9,46 +8,45 @@ const HIGHLIGHT_RULES = `
   ::highlight(${ACTIVE_HIGHLIGHT_NAME}) { background-color: #fb923c; color: #111827; }
 `;
 /** Every match is counted, but only this many on each side of the active one are painted. */
-const PAINTED_NEIGHBOR_COUNT = 250;
+const PAINTED_NEIGHBOR_COUNT = 150;
 
-interface MatchHighlighter {
-  showMatches(index: TextIndex, matches: Match[], activeIndex: number): void;
+export interface MatchHighlighter {
+  showMatches(roots: DocumentOrShadowRoot[], matches: MatchList, activeIndex: number): void;
   removeHighlights(): void;
 }
 
+function removeHighlight(name: string): void {
+  // Clearing the ranges repaints them, whether or not the deletion does.
+  CSS.highlights.get(name)?.clear();
+  CSS.highlights.delete(name);
+}
+
+function setHighlight(name: string, ranges: StaticRange[]): void {
+  removeHighlight(name);
+  CSS.highlights.set(name, new Highlight(...ranges));
+}
+
+/** Call it at document start: adopting the style sheet later restyles every element. */
 export function createMatchHighlighter(): MatchHighlighter {
   const styleSheet = createStyleSheet(HIGHLIGHT_RULES);
-  const styledRoots = new Set<DocumentOrShadowRoot>();
-
-  function removeHighlight(name: string): void {
-    // WebKit repaints the ranges of a highlight that is cleared, but not of one that is deleted.
-    CSS.highlights.get(name)?.clear();
-    CSS.highlights.delete(name);
-  }
-
-  function setHighlight(name: string, index: TextIndex, matches: Match[]): void {
-    removeHighlight(name);
-    const ranges = matches.flatMap(match => getMatchRanges(index, match));
-    CSS.highlights.set(name, new Highlight(...ranges));
-  }
+  adoptStyleSheet(document, styleSheet);
 
   return {
-    showMatches(index, matches, activeIndex) {
-      for (const root of index.roots) {
-        adoptStyleSheet(root, styleSheet);
-        styledRoots.add(root);
+    showMatches(roots, matches, activeIndex) {
+      roots.forEach(root => adoptStyleSheet(root, styleSheet));
+      const neighborRanges: StaticRange[] = [];
+      for (let distance = 1; distance <= PAINTED_NEIGHBOR_COUNT; distance += 1) {
+        neighborRanges.push(
+          ...matches.getRanges(activeIndex - distance),
+          ...matches.getRanges(activeIndex + distance),
+        );
       }
-      setHighlight(MATCH_HIGHLIGHT_NAME, index, [
-        ...matches.slice(Math.max(activeIndex - PAINTED_NEIGHBOR_COUNT, 0), activeIndex),
-        ...matches.slice(activeIndex + 1, activeIndex + 1 + PAINTED_NEIGHBOR_COUNT),
-      ]);
-      setHighlight(ACTIVE_HIGHLIGHT_NAME, index, matches.slice(activeIndex, activeIndex + 1));
+      setHighlight(MATCH_HIGHLIGHT_NAME, neighborRanges);
+      setHighlight(ACTIVE_HIGHLIGHT_NAME, matches.getRanges(activeIndex));
     },
     removeHighlights() {
       removeHighlight(MATCH_HIGHLIGHT_NAME);
       removeHighlight(ACTIVE_HIGHLIGHT_NAME);
-      styledRoots.forEach(root => removeStyleSheet(root, styleSheet));
-      styledRoots.clear();
     },
   };
 }

@@ -1,14 +1,13 @@
-/** Binary search. Returns `items.length` when `isAtOrAfterTarget` holds for no item. */
-export function findFirstIndex<Item>(
-  items: Item[],
-  isAtOrAfterTarget: (item: Item) => boolean,
+/** Binary search. Returns `values.length` when `isAtOrAfterTarget` holds for no value. */
+export function findFirstIndex(
+  values: number[],
+  isAtOrAfterTarget: (value: number, index: number) => boolean,
 ): number {
   let lowIndex = 0;
-  let highIndex = items.length;
+  let highIndex = values.length;
   while (lowIndex < highIndex) {
     const middleIndex = (lowIndex + highIndex) >>> 1;
-    const item = items[middleIndex];
-    if (item !== undefined && isAtOrAfterTarget(item)) {
+    if (isAtOrAfterTarget(values[middleIndex] ?? Infinity, middleIndex)) {
       highIndex = middleIndex;
     } else {
       lowIndex = middleIndex + 1;

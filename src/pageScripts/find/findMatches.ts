@@ -6,10 +6,14 @@ const INVISIBLE_CHARACTERS_PATTERN = '[\\u00ad\\u200b]*';
 /** The iOS keyboard types curly quotation marks; a page may use either form. */
 const QUOTATION_MARK_GROUPS = ["'‘’", '"“”'];
 
-/** Offsets in `TextIndex.text`; `end` is exclusive. */
-export interface Match {
-  start: number;
-  end: number;
+/** One letter can have 100,000 matches, so only their ends are stored and ranges are made late. */
+export interface MatchList {
+  /** The exclusive end of each match in `TextIndex.text`. */
+  endOffsets: number[];
+  /** Returns one range for each text node, because a range cannot leave a shadow tree. */
+  getRanges(matchIndex: number): StaticRange[];
+  /** Returns a live, measurable range over the last text node of the match. */
+  createLiveRange(matchIndex: number): Range;
 }
 
 function getCharacterPattern(character: string): string {
@@ -20,41 +24,51 @@ function getCharacterPattern(character: string): string {
   return quotationMarks ? `[${quotationMarks}]` : character.replace(/[$()*+.?[\\\]^{|}]/, '\\$&');
 }
 
-export function findMatches({ text }: TextIndex, query: string): Match[] {
-  if (query.trim() === '' || query.includes(BLOCK_SEPARATOR)) {
-    return [];
-  }
+function createQueryPattern(query: string): RegExp {
   const characterPatterns = Array.from(query.replace(/\s+/g, ' '), getCharacterPattern);
-  const pattern = new RegExp(characterPatterns.join(INVISIBLE_CHARACTERS_PATTERN), 'giu');
-  return Array.from(text.matchAll(pattern), ({ index, 0: matchedText }) => ({
-    start: index,
-    end: index + matchedText.length,
-  }));
+  return new RegExp(characterPatterns.join(INVISIBLE_CHARACTERS_PATTERN), 'giu');
 }
 
-/** Returns one range for each text node of `match`, because a range cannot leave a shadow tree. */
-export function getMatchRanges({ nodes, nodeOffsets }: TextIndex, match: Match): StaticRange[] {
-  const firstIndex = Math.max(findFirstIndex(nodeOffsets, offset => offset > match.start) - 1, 0);
-  const endIndex = findFirstIndex(nodeOffsets, offset => offset >= match.end);
+function getTextRanges({ nodes, nodeOffsets }: TextIndex, start: number, end: number) {
+  const firstIndex = Math.max(findFirstIndex(nodeOffsets, offset => offset > start) - 1, 0);
+  const endIndex = findFirstIndex(nodeOffsets, offset => offset >= end);
   return nodes.slice(firstIndex, endIndex).map((node, sliceIndex) => {
     const nodeOffset = nodeOffsets[firstIndex + sliceIndex] ?? 0;
     const clampOffset = (offset: number) => Math.min(Math.max(offset - nodeOffset, 0), node.length);
     return new StaticRange({
       startContainer: node,
-      startOffset: clampOffset(match.start),
+      startOffset: clampOffset(start),
       endContainer: node,
-      endOffset: clampOffset(match.end),
+      endOffset: clampOffset(end),
     });
   });
 }
 
-/** Returns a measurable range over the last text node of `match`. */
-export function createMatchRange(index: TextIndex, match: Match): Range {
-  const range = new Range();
-  const lastRange = getMatchRanges(index, match).at(-1);
-  if (lastRange) {
-    range.setStart(lastRange.startContainer, lastRange.startOffset);
-    range.setEnd(lastRange.endContainer, lastRange.endOffset);
+export function findMatches(index: TextIndex, query: string): MatchList {
+  const isSearchable = query.trim() !== '' && !query.includes(BLOCK_SEPARATOR);
+  const pattern = createQueryPattern(query);
+  const endOffsets: number[] = [];
+  while (isSearchable && pattern.test(index.text)) {
+    endOffsets.push(pattern.lastIndex);
   }
-  return range;
+
+  function getRanges(matchIndex: number): StaticRange[] {
+    pattern.lastIndex = endOffsets[matchIndex - 1] ?? 0;
+    const match = matchIndex in endOffsets ? pattern.exec(index.text) : null;
+    return match ? getTextRanges(index, match.index, pattern.lastIndex) : [];
+  }
+
+  return {
+    endOffsets,
+    getRanges,
+    createLiveRange(matchIndex) {
+      const range = new Range();
+      const lastRange = getRanges(matchIndex).at(-1);
+      if (lastRange) {
+        range.setStart(lastRange.startContainer, lastRange.startOffset);
+        range.setEnd(lastRange.endContainer, lastRange.endOffset);
+      }
+      return range;
+    },
+  };
 }

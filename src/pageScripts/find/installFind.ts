@@ -1,7 +1,9 @@
 import { listenToCommands } from 'src/pageScripts/bridge';
 import { createFindSession, type FindSession } from 'src/pageScripts/find/createFindSession';
+import { createMatchHighlighter } from 'src/pageScripts/find/createMatchHighlighter';
 
 export function installFind(): void {
+  const highlighter = createMatchHighlighter();
   let session: FindSession | null = null;
 
   function closeSession(): void {
@@ -11,7 +13,7 @@ export function installFind(): void {
 
   listenToCommands(command => {
     if (command.type === 'findText') {
-      session ??= createFindSession();
+      session ??= createFindSession(highlighter);
       session.findText(command);
     } else if (command.type === 'moveToMatch') {
       session?.moveToMatch(command.step);
