@@ -15,7 +15,7 @@ const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
 const API_PORT = Number(process.env.API_PORT ?? 8000);
 
 const WORKLET_MODULE_PATTERNS = [
-  /^(?!.*\/node_modules\/).*\/src\/(components|hooks|routes|theme)\/.*\.tsx?$/,
+  /^(?!.*\/node_modules\/).*\/src\/.*\.tsx?$/,
   /\/node_modules\/react-native-(gesture-handler|keyboard-controller)\/.*\.js$/,
 ];
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
