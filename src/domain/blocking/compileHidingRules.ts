@@ -3,11 +3,11 @@ import {
   encodeNetworkRule,
   SUBRESOURCE_EXCEPTION,
 } from 'src/domain/blocking/encodeWebKitRule';
+import { isUsableSelector } from 'src/domain/blocking/isUsableSelector';
 import type { RulesResponse } from 'src/domain/blocking/parseRulesResponse';
 import { splitIntoLists, type CompiledRules, type ForEach } from 'src/domain/blocking/ruleList';
 import {
   genericHidingRuleSchema,
-  isUsableSelector,
   siteHidingRuleSchema,
   urlRuleSchema,
   type HidingRule,

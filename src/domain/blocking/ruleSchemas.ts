@@ -5,7 +5,6 @@ const MAX_HOST_LENGTH = 253;
 const MAX_PATTERN_LENGTH = 2048;
 /** Each further `^` can double the number of states in WebKit's automaton. */
 const MAX_SEPARATOR_COUNT = 8;
-const MAX_SELECTOR_LENGTH = 4096;
 
 const DNS_NAME_OR_IPV6 = /^(?:[a-z\d_-]+(?:\.[a-z\d_-]+)*|\[[a-f\d:]+\])$/;
 const PRINTABLE_ASCII = /^[!-~]*$/;
@@ -69,8 +68,3 @@ export const siteHidingRuleSchema = genericHidingRuleSchema.extend({ domain: dom
 
 export type HidingRule = z.infer<typeof genericHidingRuleSchema> & { domain?: string };
 export type NetworkRule = z.infer<typeof networkRuleSchema>;
-
-/** WebKit checks the CSS syntax itself, and drops a rule whose selector it cannot parse. */
-export function isUsableSelector(selector: unknown): selector is string {
-  return typeof selector === 'string' && selector !== '' && selector.length <= MAX_SELECTOR_LENGTH;
-}

@@ -2,8 +2,9 @@ import type { WebKit } from 'test/webkit/support/startWebKit';
 
 /** Page-side statements that request `url` and call `settle` once it has loaded or failed. */
 const LOADERS = {
-  // A blocked iframe fires no event, whereas an object reports its failure.
-  document: `createElement('object', { type: 'text/html', data: url });`,
+  // A blocked iframe fires no event, but it does not delay the load event of its parent either.
+  document: `const frame = Object.assign(document.createElement('iframe'), { src: url });
+    createElement('iframe', { srcdoc: frame.outerHTML });`,
   fetch: `fetch(url, { mode: 'no-cors' }).then(settle, settle);`,
   font: `new FontFace('sample', \`url(\${JSON.stringify(url)})\`).load().then(settle, settle);`,
   image: `createElement('img', { src: url });`,

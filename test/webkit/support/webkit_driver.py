@@ -85,6 +85,7 @@ class Driver:
         self.view = WebKit2.WebView(web_context=self.context, user_content_manager=self.manager)
         # Like `allowsContentJavaScript` on iOS, this stops the page's scripts but not the app's.
         self.view.get_settings().set_enable_javascript_markup(is_javascript_enabled)
+        self.view.connect("decide-policy", self._on_decide_policy)
         self.view.connect("load-changed", self._on_load_changed)
         self.view.connect("load-failed", self._on_load_failed)
         self.window = Gtk.Window(default_width=width, default_height=height)
@@ -99,6 +100,7 @@ class Driver:
 
     def load_html(self, reply, html, base_url=None):
         self.load_reply = reply
+        self._attach_rule_lists(base_url or "")
         self.view.load_html(html, base_url)
 
     def evaluate_script(self, reply, source):
@@ -150,10 +152,17 @@ class Driver:
             for rule_list in self.active_lists:
                 self.manager.add_filter(rule_list)
 
-    def _on_load_changed(self, view, event):
-        if event in (WebKit2.LoadEvent.STARTED, WebKit2.LoadEvent.REDIRECTED):
-            self._attach_rule_lists(view.get_uri())
-        elif event == WebKit2.LoadEvent.FINISHED and self.load_reply:
+    def _on_decide_policy(self, _view, decision, decision_type):
+        # WebKitGTK does not name the target frame. A child frame's load has the type OTHER, so
+        # that type is left to `load_url`; links, reloads and their redirects are handled here.
+        if decision_type == WebKit2.PolicyDecisionType.NAVIGATION_ACTION:
+            action = decision.get_navigation_action()
+            if action.get_navigation_type() != WebKit2.NavigationType.OTHER:
+                self._attach_rule_lists(action.get_request().get_uri())
+        return False
+
+    def _on_load_changed(self, _view, event):
+        if event == WebKit2.LoadEvent.FINISHED and self.load_reply:
             self.load_reply.resolve()
             self.load_reply = None
 
