@@ -1,5 +1,5 @@
 import { cleanUrl } from 'src/domain/address/cleanUrl';
-import { parseWebUrl } from 'src/domain/address/parseUrl';
+import { serializeWebUrl } from 'src/domain/address/serializeWebUrl';
 import { isRecordableUrl, normalizeTitle } from 'src/domain/pages/recordLimits';
 import { z } from 'zod';
 
@@ -17,7 +17,7 @@ export type PageLink = Pick<SavedPage, 'url' | 'title'>;
 /** Returns null unless `url` is an http(s) URL within the stored length limit. */
 export function createSavedPage({ url, title }: PageLink): SavedPage | null {
   // Checked before parsing too, because parsing a very long URL is slow.
-  const parsedUrl = isRecordableUrl(url.trim().toLowerCase()) && parseWebUrl(url);
+  const parsedUrl = isRecordableUrl(url.trim().toLowerCase()) && serializeWebUrl(url);
   if (!parsedUrl) {
     return null;
   }

@@ -25,7 +25,7 @@ const FILE_ERROR_MESSAGES: Record<BookmarkFileErrorReason, string> = {
   tooManyLinks: 'This file has more than 100,000 links. Export your bookmarks in smaller parts.',
 };
 
-type ImportStatus =
+export type ImportStatus =
   | { state: 'idle' }
   | { state: 'importing' }
   | { state: 'done'; addedCount: number; duplicateCount: number; skippedCount: number }
