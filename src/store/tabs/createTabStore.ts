@@ -1,5 +1,6 @@
 import { getHost } from 'src/domain/address/parseUrl';
 import { getNextUpdatedAt } from 'src/domain/getNextUpdatedAt';
+import { isInTimeRange, type TimeRange } from 'src/domain/history/historyClear';
 import {
   closeTabs,
   haveClosedAllPrivateTabs,
@@ -37,7 +38,7 @@ interface TabState extends TabSet {
   /** Closes the tabs of the current mode. */
   closeAllTabs(): void;
   reopenClosedTab(): void;
-  removeClosedTabs(range: { startTime: number; endTime: number }): void;
+  removeClosedTabs(range: TimeRange): void;
   /** Adds new tabs last. Ignores a change to the active tab. */
   applyRemoteTabs(changes: { savedTabs: RemoteTab[]; deletedTabIds: string[] }): void;
 }
@@ -106,11 +107,8 @@ export function createTabStore({ services, database, settings, toasts }: StoreCo
         toasts.getState().showToast({ message: 'No closed tabs' });
       }
     },
-    removeClosedTabs({ startTime, endTime }) {
-      const closedTabs = get().closedTabs.filter(
-        ({ closedAt }) => closedAt < startTime || closedAt > endTime,
-      );
-      set({ closedTabs });
+    removeClosedTabs(range) {
+      set({ closedTabs: get().closedTabs.filter(tab => !isInTimeRange(tab.closedAt, range)) });
     },
     applyRemoteTabs({ savedTabs, deletedTabIds }) {
       const { activeTabId } = get();
