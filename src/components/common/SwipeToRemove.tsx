@@ -1,0 +1,62 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from 'src/components/common/AppText';
+import { createStylesHook } from 'src/theme/themeContext';
+
+const ACTION_WIDTH = 96;
+const REMOVE_THRESHOLD_POINTS = 72;
+/** Leaves a rightward drag to the system's edge swipe. */
+const UNREACHABLE_OFFSET = 10_000;
+
+export interface RemoveAction {
+  /** The identity of the row's record; a recycled row must not inherit a swipe. */
+  recordId: string;
+  title: string;
+  onRemove: () => void;
+}
+
+interface SwipeToRemoveProps {
+  action: RemoveAction;
+  children: ReactNode;
+}
+
+export function SwipeToRemove({ action, children }: SwipeToRemoveProps): ReactElement {
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function removeRow(): void {
+    action.onRemove();
+    // The row stays when its removal could not be saved.
+    swipeableRef.current?.close();
+  }
+
+  return (
+    <Swipeable
+      key={action.recordId}
+      rightThreshold={REMOVE_THRESHOLD_POINTS}
+      dragOffsetFromLeft={UNREACHABLE_OFFSET}
+      onSwipeableWillOpen={removeRow}
+      ref={swipeableRef}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.action}>
+          <AppText variant="button" color="onFillText" maxScale={1.4}>
+            {action.title}
+          </AppText>
+        </View>
+      )}
+      overshootRight={false}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.dangerFill,
+  },
+}));
