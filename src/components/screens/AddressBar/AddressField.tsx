@@ -1,0 +1,83 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Globe from 'lucide-react-native/icons/globe';
+import X from 'lucide-react-native/icons/x';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { AppText } from 'src/components/common/AppText';
+import { getSecurityIcon } from 'src/components/common/getSecurityIcon';
+import { HostText } from 'src/components/common/HostText';
+import { IconButton } from 'src/components/common/IconButton';
+import { MAX_FIELD_TEXT_SCALE, TextField } from 'src/components/common/TextField';
+import { parseWebUrl } from 'src/domain/address/parseUrl';
+import type { ActivePage } from 'src/hooks/useActivePage';
+import { useUrlActions } from 'src/hooks/useUrlActions';
+
+interface AddressFieldProps {
+  page: ActivePage;
+  /** Null until the user edits the page's address. */
+  typedText: string | null;
+  autoFocus: boolean;
+  onFocus: () => void;
+  onChange: (text: string) => void;
+  onSubmit: () => void;
+}
+
+function AddressSummary({ url, host }: ActivePage): ReactElement {
+  const path = parseWebUrl(url)?.pathname.replace(/^\/$/, '');
+  return (
+    <>
+      <HostText host={host} maxScale={MAX_FIELD_TEXT_SCALE} />
+      <AppText
+        color="captionText"
+        maxScale={MAX_FIELD_TEXT_SCALE}
+        numberOfLines={1}
+        style={styles.path}
+      >
+        {path}
+      </AppText>
+    </>
+  );
+}
+
+export function AddressField({
+  page,
+  typedText,
+  onChange,
+  onSubmit,
+  ...focusProps
+}: AddressFieldProps): ReactElement {
+  const { copyUrl } = useUrlActions();
+  const inputRef = useRef<TextInput>(null);
+  const isPageAddress = typedText === null && page.url !== '';
+
+  function clearAddress(): void {
+    onChange('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <TextField
+      {...focusProps}
+      ref={inputRef}
+      label="Address"
+      placeholder="Search or enter address"
+      icon={isPageAddress ? getSecurityIcon(page).icon : Globe}
+      keyboardType="web-search"
+      returnKeyType="go"
+      selectTextOnFocus={typedText === null}
+      value={typedText ?? page.url}
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+      summary={isPageAddress && page.host !== '' && <AddressSummary {...page} />}
+      trailing={
+        isPageAddress ? (
+          <IconButton icon={Copy} label="Copy address" onPress={() => copyUrl(page.url)} />
+        ) : (
+          !!typedText && <IconButton icon={X} label="Clear address" onPress={clearAddress} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ path: { flex: 1 } });

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { AppText } from 'src/components/common/AppText';
+import { Card } from 'src/components/common/Card';
+import { ConfirmationSheet } from 'src/components/common/ConfirmationSheet';
+import { StyleSheet } from 'react-native';
+import { truncateHost } from 'src/domain/address/truncateHost';
+import { useStores } from 'src/hooks/appContext';
+import { useActivePage } from 'src/hooks/useActivePage';
+import { useScreenRemoval } from 'src/hooks/useScreenRemoval';
+import type { ScreenProps } from 'src/routes/routeTypes';
+import { SPACING } from 'src/theme/metrics';
+
+export function OpenAppSheet({ navigation, route }: ScreenProps<'OpenApp'>): ReactElement {
+  const { acceptRequest, declineRequest } = useStores().appLinks.getState();
+  const { host } = useActivePage();
+  useScreenRemoval(declineRequest);
+  return (
+    <ConfirmationSheet
+      title="Open in another app?"
+      message={`${truncateHost(host) || 'This page'} wants to leave Pollex and open this link.`}
+      confirmTitle="Open"
+      onConfirm={() => {
+        void acceptRequest();
+        navigation.goBack();
+      }}
+    >
+      <Card style={styles.link}>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {route.params.url}
+        </AppText>
+      </Card>
+    </ConfirmationSheet>
+  );
+}
+
+const styles = StyleSheet.create({ link: { padding: SPACING.lg } });

@@ -1,0 +1,48 @@
+import VenetianMask from 'lucide-react-native/icons/venetian-mask';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from 'src/components/common/AppText';
+import { BrandMark } from 'src/components/common/BrandMark';
+import { IconTile } from 'src/components/common/IconTile';
+import { useScreenLayout } from 'src/hooks/useScreenLayout';
+import { SECTION_LABEL_HEIGHT, SPACING } from 'src/theme/metrics';
+
+const MIN_HEIGHT_FOR_STACKING = 640;
+
+export function Hero({ isPrivate }: { isPrivate: boolean }): ReactElement {
+  const { height, topInset, readingAreaHeight } = useScreenLayout();
+  const isStacked = height >= MIN_HEIGHT_FOR_STACKING;
+  const markSize = isStacked ? 64 : 44;
+  const minHeight = readingAreaHeight - SECTION_LABEL_HEIGHT;
+  return (
+    <View style={[styles.hero, { minHeight, paddingTop: topInset + SPACING.sm }]}>
+      <View style={[styles.brand, !isStacked && styles.inlineBrand]}>
+        {isPrivate ? (
+          <IconTile icon={VenetianMask} size={markSize} />
+        ) : (
+          <BrandMark shape="logo" size={markSize} />
+        )}
+        <AppText role="heading" variant="screenTitle">
+          {isPrivate ? 'Private' : 'Pollex'}
+        </AppText>
+      </View>
+      {!isPrivate && (
+        <AppText color="secondaryText" align="center" maxScale={1.3}>
+          The web, under your thumb
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingBottom: SPACING.sm,
+  },
+  brand: { alignItems: 'center', gap: SPACING.md },
+  inlineBrand: { flexDirection: 'row' },
+});

@@ -1,0 +1,102 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Type from 'lucide-react-native/icons/type';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { AppText } from 'src/components/common/AppText';
+import { Card } from 'src/components/common/Card';
+import { PillButton } from 'src/components/common/PillButton';
+import { Sheet } from 'src/components/common/Sheet';
+import { TextField } from 'src/components/common/TextField';
+import { useStores } from 'src/hooks/appContext';
+import { useAnnouncement } from 'src/hooks/useAnnouncement';
+import type { ScreenProps } from 'src/routes/routeTypes';
+import { SPACING } from 'src/theme/metrics';
+
+const ADDRESS_ERRORS = {
+  invalidAddress: 'Enter a web address, such as example.com.',
+  duplicateAddress: 'This address is already in the list.',
+};
+
+export function BookmarkEditorSheet({
+  navigation,
+  route,
+}: ScreenProps<'BookmarkEditor'>): ReactElement {
+  const { editBookmark } = useStores().bookmarks.getState();
+  const addressRef = useRef<TextInput>(null);
+  const [title, setTitle] = useState(route.params.title);
+  const [address, setAddress] = useState(route.params.url);
+  const [addressError, setAddressError] = useState<string | null>(null);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const hasChanges = title !== route.params.title || address !== route.params.url;
+  useAnnouncement(addressError);
+
+  function saveBookmark(): void {
+    const result = editBookmark(route.params.bookmarkId, { title, address });
+    if (result === 'saved') {
+      navigation.goBack();
+    } else if (result !== 'failed') {
+      setAddressError(ADDRESS_ERRORS[result]);
+    }
+  }
+
+  return (
+    <Sheet
+      title={isConfirmingDiscard ? 'Save your changes?' : 'Edit'}
+      onDismiss={hasChanges ? () => setIsConfirmingDiscard(true) : navigation.goBack}
+      toolbar={
+        <>
+          <PillButton
+            title={isConfirmingDiscard ? 'Discard' : 'Cancel'}
+            tone={isConfirmingDiscard ? 'caution' : 'neutral'}
+            onPress={navigation.goBack}
+          />
+          <PillButton title="Save" onPress={saveBookmark} style={styles.saveButton} />
+        </>
+      }
+    >
+      <Card style={styles.form}>
+        <AppText aria-hidden variant="label" color="secondaryText" style={styles.label}>
+          Title
+        </AppText>
+        <TextField
+          label="Title"
+          icon={Type}
+          autoCapitalize="sentences"
+          returnKeyType="next"
+          submitBehavior="submit"
+          value={title}
+          onChangeText={setTitle}
+          onSubmitEditing={() => addressRef.current?.focus()}
+        />
+        <AppText aria-hidden variant="label" color="secondaryText" style={styles.label}>
+          Address
+        </AppText>
+        <TextField
+          ref={addressRef}
+          label="Address"
+          icon={Globe}
+          keyboardType="url"
+          returnKeyType="done"
+          isInvalid={addressError !== null}
+          value={address}
+          onChangeText={text => {
+            setAddress(text);
+            setAddressError(null);
+          }}
+          onSubmitEditing={saveBookmark}
+        />
+        {addressError && (
+          <AppText role="alert" variant="label" color="dangerText" style={styles.label}>
+            {addressError}
+          </AppText>
+        )}
+      </Card>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.xs, padding: SPACING.md, paddingTop: SPACING.sm },
+  label: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xs },
+  saveButton: { flexGrow: 1 },
+});
