@@ -1,7 +1,7 @@
 import { isPastPurgeHorizon } from 'src/domain/sync/isPastPurgeHorizon';
 import { SYNC_FORMAT_VERSION } from 'src/domain/sync/syncRecord';
 import { hasSyncErrorCode, SyncError, type ChangePage } from 'src/services/syncStore';
-import { forEachInSlices, yieldToEventLoop } from 'src/store/forEachInSlices';
+import { forEachInSlices } from 'src/store/forEachInSlices';
 import { SyncInterruption, type SyncSession } from 'src/store/sync/syncSession';
 
 /** Applies every page after `startToken`, and returns the last page's token. */
@@ -23,7 +23,6 @@ async function pullPages(
       return page.changeToken;
     }
     changeToken = page.changeToken;
-    await yieldToEventLoop();
   }
 }
 

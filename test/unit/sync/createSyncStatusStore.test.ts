@@ -87,8 +87,7 @@ describe('scheduling', () => {
     const device = await addDevice(cloud);
     const pullRecords = jest.spyOn(device.services.syncStore, 'pullRecords');
     pullRecords.mockResolvedValueOnce(cloud.readChanges(null)).mockRejectedValueOnce(new Error());
-    device.sync.getState().setSyncOn(true);
-    await Promise.all([syncDevices(device), jest.runAllTimersAsync()]);
+    await turnSyncOn(device);
 
     await launchDevice(device.services);
 

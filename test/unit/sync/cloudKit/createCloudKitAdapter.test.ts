@@ -1,26 +1,11 @@
 import { CK_ERROR } from 'src/services/ios/cloudKit/cloudKitErrors';
-import { createCloudKitAdapter } from 'src/services/ios/cloudKit/createCloudKitAdapter';
-import { createError, createFakeCloudKit } from 'test/unit/sync/cloudKit/createFakeCloudKit';
-
-function createAdapter() {
-  const cloudKit = createFakeCloudKit();
-  const otherDevice = createCloudKitAdapter(cloudKit.methods);
-  return { cloudKit, otherDevice, store: createCloudKitAdapter(cloudKit) };
-}
-
-function createRecord(updatedAt: number, id = 'bookmark:1', payload = `version ${updatedAt}`) {
-  return { id, formatVersion: 1, updatedAt, payload };
-}
-
-function createRecords(recordCount: number, payload?: string) {
-  return Array.from({ length: recordCount }, (_, index) =>
-    createRecord(1, `tab:${index}`, payload),
-  );
-}
-
-function getBatchSizes(cloudKit: ReturnType<typeof createFakeCloudKit>) {
-  return cloudKit.modifyRecords.mock.calls.map(([saved, deleted]) => saved.length + deleted.length);
-}
+import {
+  createAdapter,
+  createRecord,
+  createRecords,
+  getBatchSizes,
+} from 'test/unit/sync/cloudKit/adapterSetup';
+import { createError } from 'test/fakes/createFakeCloudKit';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

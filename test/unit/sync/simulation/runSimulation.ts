@@ -36,9 +36,16 @@ function observeCloud(cloud: FakeCloud): CloudEvents {
     hasLostZone: false,
     hasExpiredTokens: false,
   };
-  const { deleteRecord } = cloud;
+  const { saveRecord, deleteRecord } = cloud;
+  const tombstoneIds = new Set<string>();
+  cloud.saveRecord = record => {
+    saveRecord(record);
+    if (cloud.recordsById.get(record.id)?.payload === '') {
+      tombstoneIds.add(record.id);
+    }
+  };
   cloud.deleteRecord = id => {
-    if (cloud.recordsById.get(id)?.payload === '') {
+    if (tombstoneIds.has(id)) {
       events.purgedIds.add(id);
     }
     deleteRecord(id);
@@ -113,6 +120,8 @@ export async function runSimulation(seed: number) {
       device.offlineUntil = elapsedTime + random.pickInteger(MAX_OFFLINE_DAY_COUNT * DAY_MS);
     } else if (percentile < 98) {
       advanceTime(random.pickInteger(20 * DAY_MS));
+      // A toast, and so its Undo, does not last for days.
+      devices.forEach(({ app }) => app.toasts.getState().dismissToast());
     } else if (percentile === 98) {
       events.hasExpiredTokens = true;
       cloud.expireChangeTokens();

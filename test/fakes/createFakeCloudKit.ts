@@ -9,8 +9,13 @@ export function createError(code: number, fields: Partial<CloudKitError> = {}): 
   return { code, message: 'test error', ...fields };
 }
 
+interface FakeCloudKit {
+  server: { hasZone: boolean; maxItemCount: number; recordsByName: Map<string, CloudKitRecord> };
+  methods: Spec;
+}
+
 /** The native module as Apple documents CloudKit. `systemFields` holds the change tag. */
-export function createFakeCloudKit() {
+export function createFakeCloudKit(): FakeCloudKit {
   const recordsByName = new Map<string, CloudKitRecord>();
   const server = { hasZone: true, changeCount: 0, maxItemCount: 400, recordsByName };
 
@@ -31,7 +36,7 @@ export function createFakeCloudKit() {
     return itemCount > server.maxItemCount ? [createError(CK_ERROR.limitExceeded)] : null;
   }
 
-  const methods: Omit<Spec, 'getConstants'> = {
+  const methods: Spec = {
     getAccountStatus: async () => ({ errors: [], status: 1 }),
     fetchUserRecordName: async () => ({ errors: [], recordName: '_user' }),
     async saveZone() {
@@ -69,16 +74,5 @@ export function createFakeCloudKit() {
     },
   };
 
-  return {
-    server,
-    /** The same server without call recording, for a second device. */
-    methods,
-    getAccountStatus: jest.fn(methods.getAccountStatus),
-    fetchUserRecordName: jest.fn(methods.fetchUserRecordName),
-    saveZone: jest.fn(methods.saveZone),
-    deleteZone: jest.fn(methods.deleteZone),
-    fetchRecords: jest.fn(methods.fetchRecords),
-    modifyRecords: jest.fn(methods.modifyRecords),
-    fetchChanges: jest.fn(methods.fetchChanges),
-  };
+  return { server, methods };
 }
