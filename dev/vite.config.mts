@@ -14,33 +14,34 @@ const PROJECT_DIRECTORY = path.dirname(import.meta.dirname);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
 const API_PORT = Number(process.env.API_PORT ?? 8000);
 
-const WORKLET_MODULE_PATTERNS = [
-  /^(?!.*\/node_modules\/).*\/src\/.*\.tsx?$/,
-  /\/node_modules\/react-native-(gesture-handler|keyboard-controller)\/.*\.js$/,
-];
+const APP_MODULE_PATTERN = /^(?!.*\/node_modules\/).*\/src\/.*\.tsx?$/;
+const WORKLET_LIBRARY_PATTERN =
+  /\/node_modules\/react-native-(gesture-handler|keyboard-controller)\/.*\.js$/;
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 /** The libraries ship their browser implementations as `.web.*` files. */
 const RESOLVED_EXTENSIONS = [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS];
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: { id: WORKLET_MODULE_PATTERNS, code: /worklet|reanimated|gesture-handler/ },
-    async handler(source, filename) {
-      const result = await transformAsync(source, {
-        filename,
-        cwd: PROJECT_DIRECTORY,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-      });
-      return result?.code ? { code: result.code, map: result.map } : null;
+function createWorkletsPlugin(modulePatterns: RegExp[]): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: { id: modulePatterns, code: /worklet|reanimated|gesture-handler/ },
+      async handler(source, filename) {
+        const result = await transformAsync(source, {
+          filename,
+          cwd: PROJECT_DIRECTORY,
+          babelrc: false,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+        });
+        return result?.code ? { code: result.code, map: result.map } : null;
+      },
     },
-  },
-};
+  };
+}
 
 export default defineConfig(({ mode }) => {
   const define = { __DEV__: String(mode !== 'production'), global: 'globalThis' };
@@ -61,7 +62,11 @@ export default defineConfig(({ mode }) => {
     cacheDir: path.join(PROJECT_DIRECTORY, `node_modules/.vite/${PREVIEW_PORT}`),
     clearScreen: false,
     define,
-    plugins: [react(), workletsPlugin, createRelayPlugin()],
+    plugins: [
+      react(),
+      createWorkletsPlugin([APP_MODULE_PATTERN, WORKLET_LIBRARY_PATTERN]),
+      createRelayPlugin(),
+    ],
     resolve: {
       extensions: RESOLVED_EXTENSIONS,
       alias: [
@@ -72,7 +77,7 @@ export default defineConfig(({ mode }) => {
     optimizeDeps: {
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
-        plugins: [workletsPlugin],
+        plugins: [createWorkletsPlugin([WORKLET_LIBRARY_PATTERN])],
         resolve: { extensions: RESOLVED_EXTENSIONS },
         transform: { define },
       },
