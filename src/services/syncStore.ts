@@ -26,7 +26,7 @@ export function hasSyncErrorCode(error: unknown, code: SyncErrorCode): boolean {
   return error instanceof SyncError && error.code === code;
 }
 
-export type AccountStatus = { isAvailable: true; accountId: string } | { isAvailable: false };
+type AccountStatus = { isAvailable: true; accountId: string } | { isAvailable: false };
 
 export interface ChangePage {
   records: SyncRecord[];
