@@ -44,6 +44,10 @@ body {
   scrollbar-width: none;
 }
 
+.is-dragging iframe {
+  pointer-events: none;
+}
+
 input:focus {
   outline: none;
 }

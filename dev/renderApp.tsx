@@ -1,3 +1,4 @@
+import { installDragCapture } from 'dev/installDragCapture';
 import { PhoneSafeAreaProvider } from 'dev/PhoneSafeAreaProvider';
 import { formatPreviewOptions, parsePreviewOptions } from 'dev/previewOptions';
 import { prepareStorage } from 'dev/sampleData/prepareStorage';
@@ -17,6 +18,7 @@ export async function renderApp(root: Root): Promise<void> {
   );
   // Text is measured once, so the fonts must be ready first, as they are on the phone.
   await Promise.all([...document.fonts].map(font => font.load()));
+  installDragCapture();
   root.render(
     <PhoneSafeAreaProvider>
       <App services={createPreviewServices(options)} />

@@ -15,6 +15,20 @@ test.describe('on a wide window', () => {
     await expect(webPage.getByRole('heading', { name: 'Lighthouse' })).toBeVisible();
   });
 
+  test('ends a mouse drag that is released over the page', async ({ page, openApp }) => {
+    await openApp({ url: NEWS_URL });
+    const app = page.frameLocator('[title=Pollex]');
+    await expect(app.frameLocator('[title=Page]').getByRole('article')).toBeVisible();
+    await app.getByLabel('Magic button').hover();
+    await page.mouse.down();
+    await page.mouse.move(640, 600, { steps: 4 });
+    await expect(app.getByText('Reload', { exact: true })).toBeVisible();
+
+    await page.mouse.up();
+
+    await expect(app.getByText('Reload', { exact: true })).toBeHidden();
+  });
+
   test('relaunches the app with a changed switch', async ({ page, openApp }) => {
     await openApp();
 
