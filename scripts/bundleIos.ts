@@ -39,6 +39,8 @@ function findDevelopmentSources(): string[] {
     .filter(source => DEVELOPMENT_DIRECTORIES.some(name => source.startsWith(`${name}/`)));
 }
 
+// This bundle is measured, never shipped, so any https address will do.
+process.env.API_BASE_URL ??= 'https://rules.pollex.example';
 buildBytecode();
 
 const byteCount = statSync(bytecodePath).size;
