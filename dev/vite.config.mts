@@ -1,11 +1,12 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
+import type { createRelayPlugin } from 'dev/relay/createRelayPlugin';
 import path from 'node:path';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import { defineConfig, type Plugin } from 'vite';
 
 // Vite's configuration loader does not resolve absolute imports; tsx does.
-const { createRelayPlugin }: typeof import('dev/relay/createRelayPlugin') = requireTypeScript(
+const relayModule: { createRelayPlugin: typeof createRelayPlugin } = requireTypeScript(
   './relay/createRelayPlugin.ts',
   import.meta.url,
 );
@@ -65,7 +66,7 @@ export default defineConfig(({ mode }) => {
     plugins: [
       react(),
       createWorkletsPlugin([APP_MODULE_PATTERN, WORKLET_LIBRARY_PATTERN]),
-      createRelayPlugin(),
+      relayModule.createRelayPlugin(),
     ],
     resolve: {
       extensions: RESOLVED_EXTENSIONS,

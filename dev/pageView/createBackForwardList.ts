@@ -1,4 +1,4 @@
-export interface BackForwardEntry {
+interface BackForwardEntry {
   url: string;
   scrollY: number;
 }
