@@ -11,7 +11,6 @@ import { SiteIcon } from 'src/components/common/SiteIcon';
 import type { Suggestion } from 'src/domain/suggestions/candidate';
 import { useStores } from 'src/hooks/appContext';
 import { useOpenPage } from 'src/hooks/useOpenPage';
-import { useSetting } from 'src/hooks/useSetting';
 import { useAppNavigation } from 'src/routes/routeTypes';
 import { FONTS } from 'src/theme/typography';
 
@@ -46,16 +45,13 @@ export function SuggestionRow({
   const navigation = useAppNavigation();
   const { bookmarks, tabs } = useStores();
   const { openPage, openBookmark } = useOpenPage();
-  const { url, host, tabId } = suggestion;
-  // Switching to a normal tab would leave private mode without the user asking.
-  const isPrivate = useSetting('privateMode');
-  const source = isPrivate && suggestion.source === 'tab' ? 'history' : suggestion.source;
+  const { url, host, source, tabId } = suggestion;
   const { icon, name } = SOURCES[source];
   const title = suggestion.title || host;
 
   function openSuggestion(): void {
     const readLaterItem = source === 'readLater' && bookmarks.getState().findBookmark(source, url);
-    if (source === 'tab' && tabId !== null) {
+    if (tabId !== null) {
       tabs.getState().selectTab(tabId);
       navigation.goBack();
     } else if (readLaterItem) {

@@ -1,0 +1,102 @@
+import { createUrls, launchStores } from 'test/support/launchStores';
+
+const [FIRST_URL, SECOND_URL, THIRD_URL] = createUrls(3);
+const APP_URL_REQUEST = { type: 'externalUrlRequested', url: 'sampleapp://open', isTopFrame: true };
+
+jest.useFakeTimers({ advanceTimers: true });
+
+async function launchWithTwoTabs() {
+  const app = await launchStores();
+  const [activeTabId, backgroundTabId] = app.openTabs(FIRST_URL, SECOND_URL);
+  app.tabs.getState().selectTab(activeTabId);
+  return { ...app, backgroundTabId, getRequestedUrl: () => app.appLinks.getState().requestedUrl };
+}
+
+describe('a new window', () => {
+  test('opens next to its opener', async () => {
+    const app = await launchWithTwoTabs();
+
+    app.emitEvent({ type: 'newWindowRequested', url: THIRD_URL });
+    app.engine.emitLoad(app.getActiveTabId(), THIRD_URL);
+
+    expect(app.getTabUrls()).toEqual([FIRST_URL, THIRD_URL, SECOND_URL]);
+  });
+
+  test('is refused to a background tab', async () => {
+    const app = await launchWithTwoTabs();
+
+    app.emitEvent({ tabId: app.backgroundTabId, type: 'newWindowRequested', url: THIRD_URL });
+
+    expect(app.getTabUrls()).toHaveLength(2);
+  });
+
+  test.each(['javascript:alert(1)', 'file:///etc/hosts', 'data:text/html,a'])(
+    'is refused for %s',
+    async url => {
+      const app = await launchWithTwoTabs();
+
+      app.emitEvent({ type: 'newWindowRequested', url });
+
+      expect([app.getTabUrls().length, app.getRequestedUrl()]).toEqual([2, null]);
+    },
+  );
+});
+
+describe('an app link', () => {
+  test('waits for a confirmation', async () => {
+    const app = await launchWithTwoTabs();
+
+    app.emitEvent(APP_URL_REQUEST);
+
+    expect([app.getRequestedUrl(), app.services.callLog.launchedUrls]).toEqual([
+      APP_URL_REQUEST.url,
+      [],
+    ]);
+  });
+
+  test('opens the URL that was confirmed, not a later one', async () => {
+    const app = await launchWithTwoTabs();
+    app.emitEvent(APP_URL_REQUEST);
+    app.emitEvent({ ...APP_URL_REQUEST, url: 'tel:0900' });
+
+    await app.appLinks.getState().acceptRequest();
+
+    expect(app.services.callLog.launchedUrls).toEqual([APP_URL_REQUEST.url]);
+  });
+
+  test('asks nothing from an iframe', async () => {
+    const app = await launchWithTwoTabs();
+
+    app.emitEvent({ ...APP_URL_REQUEST, isTopFrame: false });
+
+    expect(app.getRequestedUrl()).toBeNull();
+  });
+
+  test('asks nothing from a background tab', async () => {
+    const app = await launchWithTwoTabs();
+
+    app.emitEvent({ ...APP_URL_REQUEST, tabId: app.backgroundTabId });
+
+    expect(app.getRequestedUrl()).toBeNull();
+  });
+
+  test('cannot ask again straight after a refusal', async () => {
+    const app = await launchWithTwoTabs();
+    app.emitEvent(APP_URL_REQUEST);
+    app.appLinks.getState().declineRequest();
+
+    app.emitEvent(APP_URL_REQUEST);
+
+    expect(app.getRequestedUrl()).toBeNull();
+  });
+
+  test('reports that no app handles it', async () => {
+    const app = await launchWithTwoTabs();
+    app.services.appLauncher.openUrl = () => Promise.reject(new Error('no handler'));
+    app.emitEvent(APP_URL_REQUEST);
+
+    await app.appLinks.getState().acceptRequest();
+
+    expect(app.getToast().isError).toBe(true);
+  });
+});
