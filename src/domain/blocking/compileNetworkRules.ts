@@ -2,7 +2,7 @@ import { matchesAnyUrl } from 'src/domain/blocking/createUrlFilters';
 import {
   encodeNetworkRule,
   TOP_FRAME_EXCEPTION,
-  TRAILING_DOT_BLOCK,
+  NON_CANONICAL_HOST_BLOCKS,
 } from 'src/domain/blocking/encodeWebKitRule';
 import { splitIntoLists, type CompiledRules, type ForEach } from 'src/domain/blocking/ruleList';
 import { networkRuleSchema, type NetworkRule } from 'src/domain/blocking/ruleSchemas';
@@ -13,13 +13,12 @@ function matchesEverything({ host, pattern, resourceTypes, ifDomains }: NetworkR
   return matchesAnyUrl(host, pattern) && !resourceTypes && !ifDomains;
 }
 
-/** WebKit compiles a list faster when its rules are of one kind and their hosts start alike. */
-function getSortKey({ host, pattern, isThirdParty, resourceTypes }: NetworkRule): string {
-  if (host === '') {
-    return 'pattern';
-  }
-  const hostKind = isThirdParty === undefined && !resourceTypes ? 'host' : 'host with options';
-  return `${pattern === '' ? hostKind : 'path'}:${host.charAt(0)}`;
+/**
+ * WebKit compiles a list faster when few characters start its hosts. Rules for any host come last
+ * and together, since their list needs every exception.
+ */
+function getSortKey({ host }: NetworkRule): string {
+  return host.charAt(0) || '~';
 }
 
 /**
@@ -52,7 +51,7 @@ export async function compileNetworkRules(
 
   const groups = [...blocksBySortKey.keys()].sort().map(key => blocksBySortKey.get(key) ?? []);
   if (groups.length > 0) {
-    groups.push([{ host: '', json: TRAILING_DOT_BLOCK }]);
+    groups.push(NON_CANONICAL_HOST_BLOCKS.map(json => ({ host: '', json })));
   }
   const lists: string[][] = [];
   for (const blocks of splitIntoLists(new Array<EncodedRule>().concat(...groups))) {

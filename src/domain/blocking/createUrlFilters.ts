@@ -1,7 +1,12 @@
 export const ANY_URL = '.*';
 
-/** The scheme, then any subdomains or credentials. */
-const BEFORE_HOST = '^[^:]+://([^/]*[.@])?';
+/** The scheme, then any subdomains. */
+const BEFORE_HOST = '^[^:]+://([^/]*\\.)?';
+/**
+ * Matches the same URLs as BEFORE_HOST. WebKit builds one automaton per distinct prefix, and the
+ * case-insensitive pattern rules compile faster apart from the whole-host rules.
+ */
+const BEFORE_HOST_OF_PATTERN = '^[^:]+://([^/]+\\.)?';
 /** A serialised URL always has a port or a path after its host. */
 const AFTER_HOST = '[:/]';
 const SEPARATOR = '[^a-z0-9_.%-]';
@@ -27,16 +32,13 @@ function convertPattern(pattern: string): string[] {
 }
 
 function convertPatternAfterHost(pattern: string): string[] {
-  if (pattern === '') {
-    return [AFTER_HOST];
-  }
   // A leading `*` must not extend the host's last label.
   return /^[*^]/.test(pattern)
     ? convertPattern(pattern.replace(/^\^/, '')).map(filter => AFTER_HOST + filter)
     : convertPattern(pattern);
 }
 
-/** Matches the documents of `domain` and its subdomains. */
+/** Matches every URL of `domain` and its subdomains. */
 export function createDomainFilter(domain: string): string {
   return BEFORE_HOST + convertText(domain) + AFTER_HOST;
 }
@@ -51,14 +53,18 @@ export function matchesAnyUrl(host: string, pattern: string): boolean {
  * automaton, which compiles several times slower than a second rule.
  */
 export function createUrlFilters(host: string, pattern: string): string[] {
+  if (host !== '' && pattern === '') {
+    return [createDomainFilter(host)];
+  }
   if (host !== '') {
-    return convertPatternAfterHost(pattern).map(filter => BEFORE_HOST + convertText(host) + filter);
+    const prefix = BEFORE_HOST_OF_PATTERN + convertText(host);
+    return convertPatternAfterHost(pattern).map(filter => prefix + filter);
   }
   if (matchesAnyUrl(host, pattern)) {
     return [ANY_URL];
   }
   if (pattern.startsWith('||')) {
-    return convertPattern(pattern.slice(2)).map(filter => BEFORE_HOST + filter);
+    return convertPattern(pattern.slice(2)).map(filter => BEFORE_HOST_OF_PATTERN + filter);
   }
   if (pattern.startsWith('|')) {
     return convertPattern(pattern.slice(1)).map(filter => `^${filter}`);

@@ -9,14 +9,17 @@ const BLOCK_ACTION = { type: 'block' };
 const EXCEPTION_ACTION = { type: 'ignore-previous-rules' };
 
 /**
- * `ads.example.com.` reaches the same server as `ads.example.com` but matches none of its rules.
- * A second rule per host would add half to the compile time, and sites do not link to other sites
- * in this form, so one rule blocks it for every third party.
+ * `ads.example.com.` and `user@ads.example.com` reach the same server as `ads.example.com` but match
+ * none of its rules. Matching them per host adds over half to the compile time, and ordinary sites
+ * do not load from others in these forms, so they are blocked for every third party.
  */
-export const TRAILING_DOT_BLOCK = JSON.stringify({
-  trigger: { 'url-filter': '^[^:]+://[^/]*\\.[:/]', 'load-type': ['third-party'] },
-  action: BLOCK_ACTION,
-});
+export const NON_CANONICAL_HOST_BLOCKS = ['^[^:]+://[^/]*\\.[:/]', '^[^:]+://[^/]*@'].map(
+  urlFilter =>
+    JSON.stringify({
+      trigger: { 'url-filter': urlFilter, 'load-type': ['third-party'] },
+      action: BLOCK_ACTION,
+    }),
+);
 
 /** Ends a network list, so that the user can still navigate to a listed host. */
 export const TOP_FRAME_EXCEPTION = JSON.stringify({

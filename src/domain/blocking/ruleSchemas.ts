@@ -1,5 +1,14 @@
 import { unvalidatedArraySchema } from 'src/domain/blocking/parseRulesResponse';
-import { z } from 'zod';
+import type { components } from 'src/networking/generated/api';
+import { z, type ZodType } from 'zod';
+
+type ApiSchemas = components['schemas'];
+
+export type NetworkRule = ApiSchemas['NetworkRule'];
+/** The selectors are validated one at a time. A generic rule has no `domain`. */
+export type HidingRule = Omit<Partial<ApiSchemas['SiteHidingRule']>, 'selectors'> & {
+  selectors: unknown[];
+};
 
 const MAX_HOST_LENGTH = 253;
 const MAX_PATTERN_LENGTH = 2048;
@@ -57,7 +66,7 @@ export const networkRuleSchema = urlRuleSchema.safeExtend({
   isThirdParty: z.boolean().optional(),
   resourceTypes: z.array(z.enum(RESOURCE_TYPES)).min(1).optional(),
   isException: z.boolean().optional(),
-});
+}) satisfies ZodType<NetworkRule>;
 
 export const genericHidingRuleSchema = z.object({
   selectors: unvalidatedArraySchema,
@@ -65,6 +74,3 @@ export const genericHidingRuleSchema = z.object({
 });
 
 export const siteHidingRuleSchema = genericHidingRuleSchema.extend({ domain: domainSchema });
-
-export type HidingRule = z.infer<typeof genericHidingRuleSchema> & { domain?: string };
-export type NetworkRule = z.infer<typeof networkRuleSchema>;

@@ -1,5 +1,6 @@
 import { parseWebUrl } from 'src/domain/address/parseUrl';
-import { z } from 'zod';
+import type { components } from 'src/networking/generated/api';
+import { z, type ZodType } from 'zod';
 
 export const versionSchema = z.string().regex(/^\d{4}\.\d{1,2}\.\d{1,9}$/);
 
@@ -11,7 +12,7 @@ export const attributionSchema = z.object({
   licenceName: z.string().optional(),
   licenceUrl: webUrlSchema.optional(),
   isConverted: z.boolean(),
-});
+}) satisfies ZodType<components['schemas']['Attribution']>;
 
 /** A rule set without its compiled JSON, which is stored under each of `listIdentifiers`. */
 export const ruleSetSchema = z.object({

@@ -18,7 +18,7 @@ const LOADERS = {
     request.send();`,
 };
 
-export type RequestType = keyof typeof LOADERS;
+type RequestType = keyof typeof LOADERS;
 
 /** Requests `urls` from the current page, and resolves once each has loaded or failed. */
 export async function loadResources(

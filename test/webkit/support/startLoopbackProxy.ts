@@ -14,7 +14,7 @@ export interface ProxyResponse {
   headers?: Record<string, string>;
 }
 
-export interface LoopbackProxy {
+interface LoopbackProxy {
   url: string;
   /** Responses by absolute URL. Any other URL gets an empty 200 response. */
   responses: Map<string, ProxyResponse>;

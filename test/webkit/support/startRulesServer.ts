@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 
 const ADDRESS_LINE = /^Rules API: (http:\/\/[^/]+)/;
 
-export interface RulesServer {
+interface RulesServer {
   baseUrl: string;
   stop(): Promise<void>;
 }
