@@ -33,7 +33,11 @@ module.exports = {
     createProject('screens', {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+        '<rootDir>/test/screens/support/mockKeyboardController.js',
+      ],
     }),
   ],
 };
