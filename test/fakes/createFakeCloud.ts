@@ -21,7 +21,7 @@ export function createFakeCloud(accountId = 'account-1'): FakeCloud {
   let zoneState: 'present' | 'zoneDeleted' | 'zoneNotFound' = 'zoneNotFound';
   let zoneCount = 0;
   let tokenGeneration = 0;
-  /** A change token is an offset into this log. */
+  /** A change token is an offset into this log, and the log's length at the first page. */
   let changedIds: string[] = [];
   const lastOffsetsById = new Map<string, number>();
 
@@ -36,12 +36,16 @@ export function createFakeCloud(accountId = 'account-1'): FakeCloud {
     changedIds.push(id);
   }
 
-  function parseChangeToken(changeToken: string): number {
-    const [tokenAccountId, generation, offset] = changeToken.split('/');
+  function parseChangeToken(changeToken: string | null): [start: number, firstDeletion: number] {
+    if (changeToken === null) {
+      // A pull from the beginning reports no earlier deletion.
+      return [0, changedIds.length];
+    }
+    const [tokenAccountId, generation, start, firstDeletion] = changeToken.split('/');
     if (tokenAccountId !== accountId || Number(generation) !== tokenGeneration) {
       throw new SyncError('changeTokenExpired', `changeToken=${changeToken}`);
     }
-    return Number(offset);
+    return [Number(start), Number(firstDeletion)];
   }
 
   const cloud: FakeCloud = {
@@ -85,15 +89,17 @@ export function createFakeCloud(accountId = 'account-1'): FakeCloud {
     },
     readChanges(changeToken) {
       assertZoneExists();
-      const startOffset = changeToken === null ? 0 : parseChangeToken(changeToken);
+      const [startOffset, firstDeletionOffset] = parseChangeToken(changeToken);
       const endOffset = Math.min(startOffset + cloud.pageSize, changedIds.length);
       const ids = changedIds
         .slice(startOffset, endOffset)
         .filter((id, index) => lastOffsetsById.get(id) === startOffset + index);
       return {
         records: ids.flatMap(id => recordsById.get(id) ?? []),
-        deletedIds: ids.filter(id => !recordsById.has(id)),
-        changeToken: `${accountId}/${tokenGeneration}/${endOffset}`,
+        deletedIds: ids.filter(
+          id => !recordsById.has(id) && (lastOffsetsById.get(id) ?? 0) >= firstDeletionOffset,
+        ),
+        changeToken: `${accountId}/${tokenGeneration}/${endOffset}/${firstDeletionOffset}`,
         hasMore: endOffset < changedIds.length,
       };
     },

@@ -70,6 +70,16 @@ export function createHistoryStore(context: StoreContext): HistoryStore {
     );
   }
 
+  /** The earlier visits of a repeated entry may precede the range that cleared its latest one. */
+  function needsTombstone(record: HistoryRecord): boolean {
+    const fullClears = clearCollection.getItems().filter(clear => clear.startTime === 0);
+    return (
+      record.visitCount > 1 &&
+      !isCleared(record, fullClears) &&
+      !isPastRetention(record.visitedAt, clock.getTime())
+    );
+  }
+
   return createStore<HistoryState>((set, get) => {
     const entryCollection = createSyncedCollection<HistoryRecord, HistoryEntry>(context, {
       area: 'history',
@@ -78,6 +88,7 @@ export function createHistoryStore(context: StoreContext): HistoryStore {
       createItem: addSearchText,
       getSortTime: entry => entry.visitedAt,
       isObsolete,
+      needsTombstone,
       onItemsChange: entries => set({ isLoaded: true, entries }),
     });
     let loadPromise: Promise<void> | undefined;

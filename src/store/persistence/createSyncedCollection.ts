@@ -28,6 +28,8 @@ interface CollectionOptions<Value, Item> {
   getSortTime(item: Item): number;
   /** An obsolete record is dropped on load, and is never accepted from another device. */
   isObsolete?(record: Value): boolean;
+  /** True when another device may hold a version of this obsolete record that is not obsolete. */
+  needsTombstone?(record: Value): boolean;
   /** Called for each record at once, also during a bulk operation. */
   onItemChange?(previousItem: Item | undefined, item: Item | undefined): void;
   /** Called with the live items, newest first, once per operation that changes them. */
@@ -61,8 +63,11 @@ export interface SyncedCollection<Value extends LiveRecord, Item> {
   removeRecords(records: (Value | Tombstone)[]): Promise<void>;
   /** Removes obsolete records and expired tombstones. */
   removeObsoleteRecords(): Promise<void>;
-  /** While `condition` returns true, only `removeRecords` removes an expired tombstone. */
-  retainTombstonesWhile(condition: () => boolean): void;
+  /**
+   * `condition` returns true once another device may hold these records. Only `removeRecords` then
+   * removes an expired tombstone, because it must reach the cloud first.
+   */
+  setSharedCondition(condition: () => boolean): void;
   removeQuarantinedRecords(): void;
   /** Records that `applyRemoteRecords` writes are not reported. */
   subscribeToLocalChanges(listener: (change: LocalChange<Value>) => void): () => void;
@@ -83,11 +88,11 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
   const localChanges = createEmitter<LocalChange<Value>>();
   let loadPromise: Promise<void> | undefined;
   let publishedItems: Item[] | undefined;
-  let retainsTombstones = () => false;
+  let isShared = () => false;
 
   function isObsolete(record: StoredRecord): boolean {
     return record.deleted
-      ? !retainsTombstones() && isTombstoneExpired(record, services.clock.getTime())
+      ? !isShared() && isTombstoneExpired(record, services.clock.getTime())
       : (options.isObsolete?.(record) ?? false);
   }
 
@@ -106,6 +111,18 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
     table.remove(record.id);
     cacheRecord(record.id, undefined);
     localChanges.emit({ type: 'removal', record });
+  }
+
+  /** A tombstone keeps the record's `updatedAt`, so it replaces only that version and earlier ones. */
+  function discardObsoleteRecord(record: StoredRecord): void {
+    const tombstone: Tombstone = { id: record.id, updatedAt: record.updatedAt, deleted: true };
+    const needsTombstone = !record.deleted && isShared() && options.needsTombstone?.(record);
+    if (needsTombstone && table.write(record.id, tombstone)) {
+      cacheRecord(record.id, tombstone);
+      localChanges.emit({ type: 'write', record: tombstone });
+    } else {
+      removeRecord(record);
+    }
   }
 
   function writeLocalRecord(draft: StoredRecord, setItem = list.stageItem): boolean {
@@ -141,7 +158,7 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
       return true;
     }
     if (isObsolete(record)) {
-      removeRecord(record);
+      discardObsoleteRecord(record);
       return true;
     }
     const isWritten = table.write(record.id, record);
@@ -161,7 +178,7 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
       await forEachInSlices(table.readIds(), id => {
         const record = table.read(id);
         if (record && isObsolete(record)) {
-          removeRecord(record);
+          discardObsoleteRecord(record);
         } else if (record) {
           cacheRecord(record.id, record);
         }
@@ -187,16 +204,13 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
     return isComplete;
   }
 
-  async function removeMatchingRecords(
+  async function removeInSlices(
     records: Iterable<StoredRecord>,
     shouldRemove: (record: StoredRecord) => boolean,
+    remove: (record: StoredRecord) => void,
   ): Promise<void> {
     await loadRecords();
-    await forEachInSlices(records, record => {
-      if (shouldRemove(record)) {
-        removeRecord(record);
-      }
-    });
+    await forEachInSlices(records, record => shouldRemove(record) && remove(record));
     await publishStagedItems();
   }
 
@@ -232,10 +246,11 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
       writeInSlices(ids, id => !getLiveRecord(id) || writeLocalRecord(createTombstone(id))),
     applyRemoteRecords: records => writeInSlices(records, applyRemoteRecord),
     removeRecords: records =>
-      removeMatchingRecords(records, record => recordsById.get(record.id) === record),
-    removeObsoleteRecords: () => removeMatchingRecords(recordsById.values(), isObsolete),
-    retainTombstonesWhile(condition) {
-      retainsTombstones = condition;
+      removeInSlices(records, record => recordsById.get(record.id) === record, removeRecord),
+    removeObsoleteRecords: () =>
+      removeInSlices(recordsById.values(), isObsolete, discardObsoleteRecord),
+    setSharedCondition(condition) {
+      isShared = condition;
     },
     removeQuarantinedRecords: table.removeQuarantinedRecords,
     subscribeToLocalChanges: localChanges.subscribe,

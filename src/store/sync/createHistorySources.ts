@@ -16,15 +16,11 @@ export function createHistoryClearSource(history: HistoryStore): RecordSource<Hi
 }
 
 export function createHistoryEntrySource(history: HistoryStore): RecordSource<HistoryRecord> {
-  const { entryCollection, clearCollection, loadHistory } = history.getState();
+  const { entryCollection, loadHistory } = history.getState();
   return {
     ...entryCollection,
     type: 'historyEntry',
     schema: historyRecordSchema.refine(isValidRemotePage),
     loadRecords: loadHistory,
-    precedesClear: ({ updatedAt, precedingClearIds }) =>
-      clearCollection
-        .getItems()
-        .some(clear => updatedAt <= clear.endTime && !precedingClearIds?.includes(clear.id)),
   };
 }

@@ -39,10 +39,6 @@ interface ReplicaOptions {
   onLocalChange(): void;
 }
 
-function precedesClear(source: RecordSource, record: SyncedRecord): boolean {
-  return !record.deleted && source.precedesClear?.(record) === true;
-}
-
 export function createReplica({ sources, ledger, clock, onLocalChange }: ReplicaOptions): Replica {
   const queuedIds = new Set<string>();
 
@@ -88,25 +84,17 @@ export function createReplica({ sources, ledger, clock, onLocalChange }: Replica
     const records: SyncedRecord[] = [];
     await forEachInSlices(cloudRecords, cloudRecord => {
       const record = decodeRecord(cloudRecord, source.schema);
-      if (!record) {
-        forgetRecord(cloudRecord.id);
-        return;
-      }
-      // The zone may still hold an earlier visit of an entry that this device has cleared.
-      if (ledger.read(cloudRecord.id) !== 'obsolete' || !precedesClear(source, record)) {
+      if (record) {
         validCloudRecords.push(cloudRecord);
         records.push(record);
+      } else {
+        forgetRecord(cloudRecord.id);
       }
     });
     if (!(await source.applyRemoteRecords(records))) {
       throw new Error(`type=${source.type}: a record write failed`);
     }
     await forEachInSlices(validCloudRecords, acknowledgeRecord);
-  }
-
-  /** A version that is newer than any purged tombstone and any clear is uploaded again instead. */
-  function isSupersededByDeletion(source: RecordSource, record: SyncedRecord): boolean {
-    return precedesClear(source, record) || isPastPurgeHorizon(record.updatedAt, clock.getTime());
   }
 
   async function scanSource(source: RecordSource): Promise<void> {
@@ -165,7 +153,11 @@ export function createReplica({ sources, ledger, clock, onLocalChange }: Replica
         const supersededRecords: SyncedRecord[] = [];
         await forEachInSlices(recordIds, recordId => {
           const local = findLocalRecord(recordId);
-          if (local?.source === source && isSupersededByDeletion(source, local.record)) {
+          // A more recent version is later than any purged tombstone, and is uploaded again.
+          if (
+            local?.source === source &&
+            isPastPurgeHorizon(local.record.updatedAt, clock.getTime())
+          ) {
             supersededRecords.push(local.record);
           }
         });

@@ -65,9 +65,8 @@ export function createSyncEngine(
     }
   }
 
-  // Once another device may hold a record, its tombstone must reach the cloud before it is purged.
-  bookmarks.getState().collection.retainTombstonesWhile(hasSynced);
-  entryCollection.retainTombstonesWhile(hasSynced);
+  bookmarks.getState().collection.setSharedCondition(hasSynced);
+  entryCollection.setSharedCondition(hasSynced);
   subscribeToClears(() => hasSynced() && void eraseClearedValues());
 
   return {

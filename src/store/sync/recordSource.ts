@@ -17,7 +17,5 @@ export interface RecordSource<Value extends LiveRecord = LiveRecord> {
   /** Leaves no tombstone, and skips a record that has changed since it was read. */
   removeRecords(records: (Value | Tombstone)[]): Promise<void>;
   removeObsoleteRecords?(): Promise<void>;
-  /** True when a history clear happened after this version, so it may cover a later version. */
-  precedesClear?(record: Value): boolean;
   subscribeToLocalChanges(listener: (change: LocalChange<Value>) => void): void;
 }

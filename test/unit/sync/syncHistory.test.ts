@@ -107,6 +107,19 @@ test('does not restore the earlier visit of a cleared entry', async () => {
   expect([first, second].flatMap(getHistoryUrls)).toEqual([]);
 });
 
+test('keeps a repeat visit that follows a clear on another device', async () => {
+  const { first, second } = await createPairWithVisit();
+  await first.history.getState().clearHistory('all');
+  advanceClocks(MINUTE_MS, first, second);
+  visitPage(second);
+  advanceClocks(DAY_MS, first, second);
+  await first.history.getState().clearHistory('lastHour');
+
+  await syncDevices(first, second, first);
+
+  expect([first, second].flatMap(getHistoryUrls)).toEqual([PAGE_URL, PAGE_URL]);
+});
+
 test('applies a clear that was made with sync off, after a relaunch', async () => {
   const { cloud, first, second } = await createPairWithVisit();
   first.sync.getState().setSyncOn(false);

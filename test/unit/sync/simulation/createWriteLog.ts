@@ -10,7 +10,9 @@ export type Exemption = 'staleEdit' | 'lostZone' | 'lostAcknowledgement';
 export interface CloudEvents {
   /** Records that left the cloud after it had held a tombstone for them. */
   purgedIds: Set<string>;
-  /** Versions that a device still held, unknown to the cloud, 29 days after it wrote them. */
+  /** Records that left the cloud by a purge or a history clear. */
+  removedIds: Set<string>;
+  /** Versions of a removed record that their device still held 29 days after it wrote them. */
   staleVersions: Set<string>;
   /** Records that a failed push stored, so that the device received no acknowledgement. */
   unacknowledgedIds: Set<string>;
@@ -52,11 +54,11 @@ export function createWriteLog(events: CloudEvents) {
   }
 
   function findExemption(latest: SyncRecord, isDeleted: boolean): Exemption | undefined {
-    if (!events.purgedIds.has(latest.id)) {
-      return undefined;
-    }
     if (!isDeleted) {
       return events.staleVersions.has(serializeVersion(latest)) ? 'staleEdit' : undefined;
+    }
+    if (!events.purgedIds.has(latest.id)) {
+      return undefined;
     }
     if (events.hasLostZone) {
       return 'lostZone';

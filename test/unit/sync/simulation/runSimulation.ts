@@ -31,6 +31,7 @@ function createRandom(seed: number): Random {
 function observeCloud(cloud: FakeCloud): CloudEvents {
   const events: CloudEvents = {
     purgedIds: new Set(),
+    removedIds: new Set(),
     staleVersions: new Set(),
     unacknowledgedIds: new Set(),
     hasLostZone: false,
@@ -47,6 +48,9 @@ function observeCloud(cloud: FakeCloud): CloudEvents {
   cloud.deleteRecord = id => {
     if (tombstoneIds.has(id)) {
       events.purgedIds.add(id);
+    }
+    if (tombstoneIds.has(id) || id.startsWith('historyEntry:')) {
+      events.removedIds.add(id);
     }
     deleteRecord(id);
   };
@@ -77,7 +81,7 @@ export async function runSimulation(seed: number) {
     syncStore.condition = elapsedTime < offlineUntil ? 'offline' : 'ok';
     syncStore.pushedRecords = [];
     writtenVersions
-      .filter(({ id }) => events.purgedIds.has(id) && !cloud.recordsById.has(id))
+      .filter(({ id }) => events.removedIds.has(id) && !cloud.recordsById.has(id))
       .filter(({ updatedAt }) => isPastPurgeHorizon(updatedAt, clock.time))
       .forEach(version => events.staleVersions.add(serializeVersion(version)));
     const { id, url } = getActiveTab(app.tabs.getState());
