@@ -112,6 +112,11 @@ test.each(['Camera', 'Microphone', 'PhotoLibraryAdd', 'LocalNetwork', 'LocationW
   },
 );
 
+// App Store Connect rejects the upload otherwise: react-native-fs and react-native-share link PhotoKit.
+test('the photo library has a purpose string', () => {
+  expect(info.NSPhotoLibraryUsageDescription).toMatch(/\w/);
+});
+
 test('the privacy manifest declares no tracking and no collected data', () => {
   expect(readPropertyList('Pollex/PrivacyInfo.xcprivacy')).toMatchObject({
     NSPrivacyTracking: false,

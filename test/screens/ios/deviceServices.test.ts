@@ -43,6 +43,18 @@ describe('shareSheet', () => {
     await expect(services.shareSheet.shareUrl('https://news.example/')).resolves.toBeUndefined();
   });
 
+  test.each([
+    ['https://shop.example/?size[]=a%20b|c', 'https://shop.example/?size%5B%5D=a%20b%7Cc'],
+    ['https://shop.example/100%?q=%2F', 'https://shop.example/100%25?q=%2F'],
+    ['http://[::1]:8000/a', 'http://[::1]:8000/a'],
+  ])('%s is shared as the RFC 3986 URL %s', async (url, expectedUrl) => {
+    NativeModules.RNShare.open.mockResolvedValue({ success: true, message: '' });
+
+    await services.shareSheet.shareUrl(url);
+
+    expect(NativeModules.RNShare.open.mock.lastCall[0].urls).toEqual([expectedUrl]);
+  });
+
   test('URL syntax in a file name is escaped', async () => {
     NativeModules.RNShare.open.mockResolvedValue({ success: true, message: '' });
 
