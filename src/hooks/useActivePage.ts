@@ -5,7 +5,7 @@ import { getActiveTab } from 'src/domain/tabs/tabSet';
 import { useStores } from 'src/hooks/appContext';
 import { useStore } from 'zustand';
 
-export function useActiveTabId(): string {
+function useActiveTabId(): string {
   return useStore(useStores().tabs, state => state.activeTabId);
 }
 

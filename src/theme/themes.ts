@@ -37,7 +37,7 @@ export type ColorName = keyof typeof lightColors;
 export interface Theme {
   isDark: boolean;
   colors: Record<ColorName, string>;
-  shadows: { card: string; floating: string };
+  shadows: { card: string; floating: string; sheet: string };
 }
 
 export const LIGHT_THEME: Theme = {
@@ -46,6 +46,7 @@ export const LIGHT_THEME: Theme = {
   shadows: {
     card: '0 1px 4px rgba(17, 24, 39, 0.05)',
     floating: '0 4px 16px rgba(17, 24, 39, 0.18)',
+    sheet: '0 -2px 16px rgba(17, 24, 39, 0.12)',
   },
 };
 
@@ -76,7 +77,12 @@ export const DARK_THEME: Theme = {
     starOutline: '#FBBF24',
     toastFill: '#2F3A50',
   },
-  shadows: { card: '0 1px 4px rgba(0, 0, 0, 0.2)', floating: '0 4px 16px rgba(0, 0, 0, 0.45)' },
+  shadows: {
+    card: '0 1px 4px rgba(0, 0, 0, 0.2)',
+    floating: '0 4px 16px rgba(0, 0, 0, 0.45)',
+    // A dark sheet needs a light edge to stand out from a dark page.
+    sheet: '0 -1px 0 rgba(255, 255, 255, 0.14)',
+  },
 };
 
 export const PRIVATE_THEME: Theme = {

@@ -54,8 +54,8 @@ export function LoadingState({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={message} color={colors.accentText} />
-      <AppText aria-hidden color="secondaryText" align="center" style={styles.title}>
+      <ActivityIndicator aria-hidden color={colors.accentText} />
+      <AppText color="secondaryText" align="center" style={styles.title}>
         {message}
       </AppText>
     </View>
@@ -63,7 +63,7 @@ export function LoadingState({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xl },
+  container: { alignItems: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
   title: { marginTop: SPACING.lg, maxWidth: '100%' },
   message: { marginTop: SPACING.xs, maxWidth: '100%' },
   actions: { maxWidth: '100%', minWidth: 150, gap: SPACING.sm, marginTop: SPACING.xl },

@@ -33,6 +33,7 @@ export function ProgressBar({ label, progress, style }: ProgressBarProps): React
   }));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

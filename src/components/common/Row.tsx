@@ -122,8 +122,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingVertical: 10,
   },
   besideAccessory: { paddingRight: 0 },
-  besideControl: { flexBasis: MIN_CONTENT_WIDTH, paddingRight: SPACING.sm },
-  aboveControl: { flexBasis: '100%' },
+  // Yoga ignores the basis of a lone child that can both grow and shrink.
+  besideControl: { flexShrink: 0, flexBasis: MIN_CONTENT_WIDTH, paddingRight: SPACING.sm },
+  aboveControl: { flexShrink: 0, flexBasis: '100%' },
   pressed: { opacity: 0.55 },
   text: { flex: 1 },
   control: { maxWidth: '100%', paddingRight: SPACING.md, paddingVertical: 7 },

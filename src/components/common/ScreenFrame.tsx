@@ -56,7 +56,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
 
   return (
     <KeyboardLayout onAccessibilityEscape={navigation.goBack}>
-      <GlowBackground />
+      <GlowBackground isGlowing={!isCollapsed} />
       <View style={styles.content}>
         {props.renderContent(titleArea, {
           contentContainerStyle: {

@@ -7,6 +7,7 @@ import { Backdrop } from 'src/components/common/Backdrop';
 import { KeyboardLayout } from 'src/components/common/KeyboardLayout';
 import { ToastView } from 'src/components/common/ToastView';
 import { Toolbar } from 'src/components/common/Toolbar';
+import { useAnnouncement } from 'src/hooks/useAnnouncement';
 import { useEntranceProgress } from 'src/hooks/useEntranceProgress';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useAppNavigation } from 'src/routes/routeTypes';
@@ -36,6 +37,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
   const dragDistance = useSharedValue(0);
   const maxHeight = height - readingAreaHeight + HANDLE_AREA_HEIGHT;
   const dismissSheet = (): void => (props.onDismiss ?? navigation.goBack)();
+  useAnnouncement(props.label);
 
   const drag = usePanGesture({
     activeOffsetY: 10,
@@ -58,6 +60,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
       role="dialog"
       aria-label={props.label}
       aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={dismissSheet}
       style={{ paddingTop: topInset }}
     >
@@ -76,13 +79,14 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, shadows }) => ({
   column: { flexShrink: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
+    boxShadow: shadows.sheet,
   },
   handle: {
     alignSelf: 'center',

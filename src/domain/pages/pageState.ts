@@ -1,7 +1,7 @@
 import type { LoadFailure } from 'src/domain/pages/loadFailure';
 
 /** A load that the app asked for and that has not committed. */
-export interface PageRequest {
+interface PageRequest {
   url: string;
   httpUrl: string | null;
   hasStarted: boolean;

@@ -7,7 +7,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export const MAX_MOUNTED_VIEW_COUNT = 5;
 
-export interface PageViewState {
+interface PageViewState {
   /** In mount order, because moving a native view within its parent is not free. */
   mountedViews: PageViewProps[];
   pagesByTabId: Record<string, PageState>;

@@ -17,7 +17,7 @@ export interface Table<Value> {
   removeQuarantinedRecords(): void;
 }
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   read(): Value | undefined;
   write(value: Value): boolean;
 }

@@ -25,7 +25,7 @@ import { createTabPersistence } from 'src/store/tabs/createTabPersistence';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 type TabChanges = Partial<Pick<Tab, 'url' | 'title' | 'faviconUrl' | 'scrollY' | 'zoomLevel'>>;
-export type RemoteTab = Pick<Tab, 'id' | 'url' | 'host' | 'title' | 'createdAt' | 'updatedAt'>;
+type RemoteTab = Pick<Tab, 'id' | 'url' | 'host' | 'title' | 'createdAt' | 'updatedAt'>;
 
 interface TabState extends TabSet {
   /** Opens and selects a blank tab, by default last in the current mode, and returns its id. */

@@ -5,7 +5,7 @@ import { PAGE_SCRIPT_SOURCE } from 'src/pageScripts/generated/sources';
 import { startWebKit, type WebKit } from 'test/webkit/support/startWebKit';
 import { waitUntil } from 'test/webkit/support/waitUntil';
 
-export const PAGE_URL = 'https://news.example/2027/story';
+const PAGE_URL = 'https://news.example/2027/story';
 
 /** Registers the hooks that run one WebKit, with the app's page script, for a test file. */
 export function setUpPageDriver() {

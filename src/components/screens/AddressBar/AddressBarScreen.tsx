@@ -40,6 +40,7 @@ export function AddressBarScreen({ navigation, route }: ScreenProps<'AddressBar'
       role="dialog"
       aria-label="Address bar"
       aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={navigation.goBack}
       style={{ paddingTop: topInset }}
     >
@@ -85,6 +86,6 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    boxShadow: shadows.sheet,
   },
 }));

@@ -44,11 +44,20 @@ export function AddressField({
   typedText,
   onChange,
   onSubmit,
-  ...focusProps
+  autoFocus,
+  onFocus,
 }: AddressFieldProps): ReactElement {
   const { copyUrl } = useUrlActions();
   const inputRef = useRef<TextInput>(null);
   const isPageAddress = typedText === null && page.url !== '';
+
+  function handleFocus(): void {
+    onFocus();
+    // `selectTextOnFocus` does not apply to `autoFocus` on iOS.
+    if (typedText === null) {
+      inputRef.current?.setSelection?.(0, page.url.length);
+    }
+  }
 
   function clearAddress(): void {
     onChange('');
@@ -57,7 +66,8 @@ export function AddressField({
 
   return (
     <TextField
-      {...focusProps}
+      autoFocus={autoFocus}
+      onFocus={handleFocus}
       ref={inputRef}
       label="Address"
       placeholder="Search or enter address"

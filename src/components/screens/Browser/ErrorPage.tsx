@@ -82,7 +82,7 @@ export function ErrorPage({ failure }: { failure: LoadFailure }): ReactElement {
       {httpUrl !== null && (
         <PillButton
           title="Try http (not secure)"
-          tone="neutral"
+          tone="tinted"
           onPress={() => pageController.openUrl(httpUrl)}
         />
       )}

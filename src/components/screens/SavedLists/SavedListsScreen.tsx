@@ -6,17 +6,20 @@ import { EmptyState, LoadingState, NoMatchState } from 'src/components/common/Em
 import { IconButton } from 'src/components/common/IconButton';
 import { ListScreen } from 'src/components/common/ListScreen';
 import { SearchField } from 'src/components/common/SearchField';
-import { SegmentedControl } from 'src/components/common/SegmentedControl';
+import { MAX_SEGMENT_TEXT_SCALE, SegmentedControl } from 'src/components/common/SegmentedControl';
 import { SavedItemRow } from 'src/components/screens/SavedLists/SavedItemRow';
 import type { Bookmark, BookmarkKind } from 'src/domain/bookmarks/bookmark';
 import { searchBookmarks } from 'src/domain/bookmarks/searchBookmarks';
 import { formatCount } from 'src/domain/formatCount';
 import { useStores } from 'src/hooks/appContext';
 import { useHandDirection } from 'src/hooks/useSetting';
+import { useTextScale } from 'src/hooks/useTextScale';
 import type { ScreenProps } from 'src/routes/routeTypes';
 import { SPACING } from 'src/theme/metrics';
 import { useStore } from 'zustand';
 
+/** Without a basis, Yoga gives the segments a whole line of the toolbar. */
+const SEGMENTS_WIDTH = 196;
 const SEGMENTS: { value: BookmarkKind; title: string }[] = [
   { value: 'favorite', title: 'Favourites' },
   { value: 'readLater', title: 'Read Later' },
@@ -51,6 +54,7 @@ function getEmptyState(isLoaded: boolean, itemCount: number): ReactElement {
 
 export function SavedListsScreen({ navigation }: ScreenProps<'SavedLists'>): ReactElement {
   const flexDirection = useHandDirection();
+  const segmentsWidth = SEGMENTS_WIDTH * Math.min(useTextScale(), MAX_SEGMENT_TEXT_SCALE);
   const [kind, setKind] = useState<BookmarkKind>('favorite');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -87,7 +91,7 @@ export function SavedListsScreen({ navigation }: ScreenProps<'SavedLists'>): Rea
             segments={SEGMENTS}
             selectedValue={kind}
             onChange={setKind}
-            style={styles.segments}
+            style={[styles.segments, { flexBasis: segmentsWidth }]}
           />
         </>
       }
@@ -97,5 +101,5 @@ export function SavedListsScreen({ navigation }: ScreenProps<'SavedLists'>): Rea
 
 const styles = StyleSheet.create({
   searchRow: { flexGrow: 1, flexBasis: 260, alignItems: 'center', gap: SPACING.sm },
-  segments: { flexGrow: 1 },
+  segments: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -37,7 +37,7 @@ const TOPICS = [
   {
     icon: VenetianMask,
     title: 'Private mode',
-    text: 'Private tabs leave no history and are never synced. Their cookies and site data go when you close the last one or quit. Pages you star and files you download are kept. Sites and your network can still see your visits.',
+    text: 'Private tabs leave no history and are never synced. Their cookies and site data go when you close the last one or quit. Pages you star and files you download are kept. Sites and your network can still see your visits, and iOS may open a link in the app it belongs to.',
   },
   {
     icon: ShieldAlert,

@@ -9,6 +9,7 @@ import {
   PILL_HEIGHT,
   useHasBarLabels,
 } from 'src/components/screens/Browser/Bar/barLayout';
+import type { BarGesture } from 'src/domain/gestures/gestureRules';
 import { useServices } from 'src/hooks/appContext';
 import { useBarGesture } from 'src/hooks/useBarGesture';
 import { usePressStyle } from 'src/hooks/usePressStyle';
@@ -50,7 +51,7 @@ export function BarButton(props: BarButtonProps): ReactElement {
   const { haptics } = useServices();
   const hasLabels = useHasBarLabels();
 
-  function handleGesture(gestureName: string): void {
+  function handleGesture(gestureName: BarGesture): void {
     if (isDisabled) {
       return;
     }
@@ -80,11 +81,9 @@ export function BarButton(props: BarButtonProps): ReactElement {
         aria-disabled={isDisabled}
         accessibilityValue={{ text: props.value }}
         accessibilityHint={hints.filter(Boolean).join(' ')}
-        accessibilityActions={[
-          { name: 'activate' },
-          ...(longPress ? [{ name: 'longPress', label: longPress.label }] : []),
-        ]}
-        onAccessibilityAction={event => handleGesture(event.nativeEvent.actionName)}
+        accessibilityActions={longPress && [{ name: 'longPress', label: longPress.label }]}
+        onAccessibilityTap={() => handleGesture('press')}
+        onAccessibilityAction={() => handleGesture('longPress')}
         style={[styles.button, { flex, paddingTop: getPillTop(hasLabels) }]}
       >
         <Animated.View style={[styles.glyph, pressStyle]}>{props.children}</Animated.View>

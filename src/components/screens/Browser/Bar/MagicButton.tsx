@@ -60,7 +60,8 @@ export function MagicButton({ isSmall, onPendingSwipeChange }: MagicButtonProps)
         role="button"
         aria-label="Magic button"
         accessibilityHint="Zooms the page. Swipe up or down for more actions."
-        accessibilityActions={[{ name: 'activate' }, ...actions]}
+        accessibilityActions={actions}
+        onAccessibilityTap={() => onGesture('press')}
         onAccessibilityAction={({ nativeEvent }) =>
           onGesture(actions.find(({ name }) => name === nativeEvent.actionName)?.name ?? 'press')
         }
