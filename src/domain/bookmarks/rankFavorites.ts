@@ -2,6 +2,9 @@ import { removeFragment } from 'src/domain/address/parseUrl';
 import type { Bookmark } from 'src/domain/bookmarks/bookmark';
 import type { HistoryEntry } from 'src/domain/history/historyEntry';
 
+/** Bounds the work done for each new tab. Entries are newest first. */
+const MAX_COUNTED_ENTRY_COUNT = 10_000;
+
 /**
  * The `limit` most visited favourites; equal counts keep the order of `favorites`. Both lists hold
  * cleaned URLs, so removing the fragment gives the duplicate key.
@@ -14,6 +17,7 @@ export function rankFavorites(
   const favoriteHosts = new Set(favorites.map(favorite => favorite.host));
   const visitCountsByKey = new Map<string, number>();
   historyEntries
+    .slice(0, MAX_COUNTED_ENTRY_COUNT)
     .filter(entry => favoriteHosts.has(entry.host))
     .forEach(entry => {
       const key = removeFragment(entry.url);
