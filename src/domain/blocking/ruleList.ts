@@ -2,7 +2,7 @@
  * Far below WebKit's limit of 150,000: WebKit parses a list on the main thread, and its peak memory
  * grows with the list. Exceptions are added on top.
  */
-const MAX_RULES_PER_LIST = 16_000;
+const MAX_RULES_PER_LIST = 12_000;
 
 /** Runs `processItem` for each item, and may yield to the event loop between two items. */
 export type ForEach = <Item>(
