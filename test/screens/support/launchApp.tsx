@@ -17,6 +17,9 @@ const PHONE_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
+// React captures a stack for each element that it creates, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 const logLines: string[] = [];
 
 beforeEach(() => {
@@ -29,6 +32,7 @@ beforeEach(() => {
 // Any console output, an act() warning included, fails the test that caused it.
 afterEach(() => {
   jest.clearAllTimers();
+  jest.clearAllMocks();
   expect(logLines.splice(0)).toEqual([]);
 });
 
@@ -71,7 +75,7 @@ export async function launchApp(options: LaunchOptions = {}) {
   const pagesByUrl = { ...SAMPLE_PAGES, ...options.pages };
   const { requestedUrls, ...web } = createFakeWeb(services.pageEngine, pagesByUrl);
   const appState = installAppState();
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
   const getActiveTabId = () => String(services.pageEngine.getCalls('setActiveTabId').at(-1)?.[0]);
   const emitPageEvent = (event: object) =>
     runAndFlush(() => services.pageEngine.emit({ tabId: getActiveTabId(), ...event }));

@@ -41,17 +41,20 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
-/** Selects the action that VoiceOver lists as `actionLabel`; `activate` is its double tap. */
+/** Selects the action that VoiceOver lists as `actionLabel`. */
 export function performAccessibilityAction(name: Name, actionLabel: string) {
   const element = screen.getByRole('button', { name });
-  const action = element.props.accessibilityActions.find(
-    ({ name, label = name }) => label === actionLabel,
-  );
+  const action = element.props.accessibilityActions.find(({ label }) => label === actionLabel);
   if (!action) {
     throw new Error(`name=${name} has no accessibility action with actionLabel=${actionLabel}`);
   }
   const nativeEvent = { actionName: action.name };
   return runAndFlush(() => fireEvent(element, 'accessibilityAction', { nativeEvent }));
+}
+
+export function performAccessibilityTap(name: Name) {
+  const element = screen.getByRole('button', { name });
+  return runAndFlush(() => fireEvent(element, 'accessibilityTap'));
 }
 
 export function enterText(label: string, text: string) {
