@@ -1,9 +1,12 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR, MAX_CONTENT_WIDTH, READING_AREA_RATIO, SPACING } from 'src/theme/metrics';
 
+const MAX_NARROW_WIDTH = 359;
+
 interface ScreenLayout {
   width: number;
   height: number;
+  isNarrow: boolean;
   topInset: number;
   /** Clears the notch in landscape. */
   sideInset: number;
@@ -23,6 +26,7 @@ export function useScreenLayout(): ScreenLayout {
   return {
     width,
     height,
+    isNarrow: width <= MAX_NARROW_WIDTH,
     topInset: insets.top,
     sideInset,
     sidePadding: Math.max(sideInset + SPACING.lg, (width - MAX_CONTENT_WIDTH) / 2),

@@ -62,6 +62,7 @@ test.each([
   ['a favourite', () => pressBarButton('Star')],
   ['a Read Later item', () => longPressBarButton('Star')],
   ['a setting', () => swipeMagicButton('down')],
+  ['a closed tab', () => pressBarButton('Close tab')],
 ])('a failed write of %s is shown', async (_description, performAction) => {
   const app = await launchApp();
   await visitAddress(NEWS_URL);

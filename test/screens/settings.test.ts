@@ -172,4 +172,18 @@ describe('iCloud sync', () => {
     expect(app.syncStore.cloud.recordsById.size).toBe(0);
     expect(getSyncSwitch()).not.toBeChecked();
   });
+
+  test('a failed deletion can be repeated without turning sync on', async () => {
+    const app = await turnSyncOn();
+    app.syncStore.condition = 'offline';
+    await pressButton('Delete iCloud data');
+    await pressButton('Delete');
+    expect(screen.getByText(/^Couldn’t delete your iCloud data/)).toBeOnTheScreen();
+    app.syncStore.condition = 'ok';
+
+    await pressButton('Delete iCloud data');
+    await pressButton('Delete');
+
+    expect(app.syncStore.cloud.recordsById.size).toBe(0);
+  });
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type AccessibilityProps, type TextProps } from 'react-native';
 import { AppText } from 'src/components/common/AppText';
 import { SwipeToRemove, type RemoveAction } from 'src/components/common/SwipeToRemove';
+import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useIsLargeText } from 'src/hooks/useTextScale';
 import { MIN_ROW_HEIGHT, RADII, SPACING, TILE_SIZE } from 'src/theme/metrics';
 import { createStylesHook } from 'src/theme/themeContext';
@@ -43,6 +44,8 @@ export function Row(props: RowProps): ReactElement {
   const { isFirst, isLast, subtitle, control, removeAction, onPress } = props;
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  // At large text sizes on a narrow screen, a long word needs the width of the tile.
+  const hasLeading = !(useScreenLayout().isNarrow && isLargeText);
   const titleLineCount = isLargeText ? 3 : 1;
 
   const content = (
@@ -65,7 +68,7 @@ export function Row(props: RowProps): ReactElement {
           pressed && onPress && styles.pressed,
         ]}
       >
-        {props.leading}
+        {hasLeading && props.leading}
         <View style={styles.text}>
           <AppText
             variant="rowTitle"
@@ -93,7 +96,7 @@ export function Row(props: RowProps): ReactElement {
   return (
     <View style={[styles.frame, isFirst && styles.first, isLast && styles.last]}>
       {removeAction ? <SwipeToRemove action={removeAction}>{content}</SwipeToRemove> : content}
-      {!isFirst && <View style={styles.separator} />}
+      {!isFirst && <View style={[styles.separator, hasLeading && styles.indented]} />}
     </View>
   );
 }
@@ -132,8 +135,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     position: 'absolute',
     top: 0,
     right: 0,
-    left: SIDE_PADDING + TILE_SIZE + SPACING.md,
+    left: SIDE_PADDING,
     height: 1,
     backgroundColor: colors.separator,
   },
+  indented: { left: SIDE_PADDING + TILE_SIZE + SPACING.md },
 }));

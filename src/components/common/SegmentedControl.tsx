@@ -5,8 +5,6 @@ import { AppText } from 'src/components/common/AppText';
 import { MIN_TARGET_SIZE, RADII, SPACING } from 'src/theme/metrics';
 import { createStylesHook } from 'src/theme/themeContext';
 
-export const MAX_SEGMENT_TEXT_SCALE = 1.6;
-
 interface SegmentedControlProps<Value> {
   label: string;
   segments: { value: Value; title: string }[];
@@ -34,7 +32,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
               <AppText
                 variant="label"
                 color={isSelected ? 'primaryText' : 'secondaryText'}
-                maxScale={MAX_SEGMENT_TEXT_SCALE}
+                maxScale={1.6}
                 numberOfLines={1}
               >
                 {title}

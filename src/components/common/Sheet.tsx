@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from 'src/components/common/AppText';
 import { SheetFrame } from 'src/components/common/SheetFrame';
@@ -28,6 +28,12 @@ export function Sheet({
   const [contentHeight, setContentHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const isOverflowing = contentHeight > viewportHeight + 1;
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (isOverflowing) {
+      scrollRef.current?.flashScrollIndicators();
+    }
+  }, [isOverflowing]);
   return (
     <SheetFrame
       label={title}
@@ -36,7 +42,8 @@ export function Sheet({
       isContentDraggable={!isOverflowing}
     >
       <ScrollView
-        alwaysBounceVertical={false}
+        ref={scrollRef}
+        scrollEnabled={isOverflowing}
         keyboardShouldPersistTaps="handled"
         tabIndex={isOverflowing ? 0 : undefined}
         onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}

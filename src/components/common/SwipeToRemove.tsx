@@ -1,6 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AppText } from 'src/components/common/AppText';
 import { createStylesHook } from 'src/theme/themeContext';
 
@@ -21,8 +21,26 @@ interface SwipeToRemoveProps {
   children: ReactNode;
 }
 
-export function SwipeToRemove({ action, children }: SwipeToRemoveProps): ReactElement {
+function ActionLabel({
+  title,
+  progress,
+}: {
+  title: string;
+  progress: SharedValue<number>;
+}): ReactElement {
   const styles = useStyles();
+  // At rest its colour would bleed through the card's rounded corners.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
+  return (
+    <Animated.View aria-hidden style={[styles.action, visibilityStyle]}>
+      <AppText variant="button" color="onFillText" maxScale={1.4}>
+        {title}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+export function SwipeToRemove({ action, children }: SwipeToRemoveProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   function removeRow(): void {
@@ -38,13 +56,7 @@ export function SwipeToRemove({ action, children }: SwipeToRemoveProps): ReactEl
       dragOffsetFromLeft={UNREACHABLE_OFFSET}
       onSwipeableWillOpen={removeRow}
       ref={swipeableRef}
-      renderRightActions={() => (
-        <View aria-hidden style={styles.action}>
-          <AppText variant="button" color="onFillText" maxScale={1.4}>
-            {action.title}
-          </AppText>
-        </View>
-      )}
+      renderRightActions={progress => <ActionLabel title={action.title} progress={progress} />}
       overshootRight={false}
     >
       {children}

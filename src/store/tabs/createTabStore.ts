@@ -61,9 +61,11 @@ export function createTabStore({ services, database, settings, toasts }: StoreCo
 
   function closeWithUndo(tabIds: string[], message: string): void {
     const beforeClose = store.getState();
+    const previousToast = toasts.getState().toast;
     store.setState(closeTabs(beforeClose, new Set(tabIds), getTime()));
     const afterClose = store.getState();
-    if (afterClose.closedTabs === beforeClose.closedTabs) {
+    const hasReportedWriteError = toasts.getState().toast !== previousToast;
+    if (afterClose.closedTabs === beforeClose.closedTabs || hasReportedWriteError) {
       return;
     }
     const restoreTabs = (): void =>

@@ -20,7 +20,7 @@ export function AddressBarScreen({ navigation, route }: ScreenProps<'AddressBar'
   const page = useActivePage();
   const { openPage } = useOpenPage();
   const searchEngine = useSetting('searchEngine');
-  const { topInset, sidePadding, bottomPadding } = useScreenLayout();
+  const { height, readingAreaHeight, topInset, sidePadding, bottomPadding } = useScreenLayout();
   const [focusedField, setFocusedField] = useState(route.params.focusedField);
   const [typedText, setTypedText] = useState<string | null>(null);
   const [panelHeight, setPanelHeight] = useState(0);
@@ -50,7 +50,11 @@ export function AddressBarScreen({ navigation, route }: ScreenProps<'AddressBar'
         onLayout={event => setPanelHeight(event.nativeEvent.layout.height)}
         style={[
           styles.panel,
-          { paddingHorizontal: sidePadding - SPACING.xs, paddingBottom: bottomPadding },
+          {
+            maxHeight: height - readingAreaHeight + SPACING.md,
+            paddingHorizontal: sidePadding - SPACING.xs,
+            paddingBottom: bottomPadding,
+          },
         ]}
       >
         {focusedField === 'address' && (

@@ -11,6 +11,7 @@ import { Icon } from 'src/components/common/Icon';
 import type { SiteControls } from 'src/domain/siteControls/siteControls';
 import { useStores } from 'src/hooks/appContext';
 import type { ActivePage } from 'src/hooks/useActivePage';
+import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useSetting } from 'src/hooks/useSetting';
 import { useAppNavigation } from 'src/routes/routeTypes';
 import { MIN_TARGET_SIZE, RADII, SPACING } from 'src/theme/metrics';
@@ -28,6 +29,8 @@ interface ChipProps {
 
 function Chip({ icon, title, isOn, isDisabled, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
+  // With icons, the three chips would need two lines on a narrow screen.
+  const { isNarrow } = useScreenLayout();
   const color = isOn ? 'accentText' : 'primaryText';
   return (
     <AppPressable
@@ -38,7 +41,7 @@ function Chip({ icon, title, isOn, isDisabled, onPress }: ChipProps): ReactEleme
       onPress={onPress}
       style={[styles.chip, isOn && styles.activeChip]}
     >
-      <Icon icon={icon} color={color} size={16} />
+      {!isNarrow && <Icon icon={icon} color={color} size={16} />}
       <AppText variant="label" color={color}>
         {title}
       </AppText>

@@ -6,14 +6,14 @@ import { EmptyState, LoadingState, NoMatchState } from 'src/components/common/Em
 import { IconButton } from 'src/components/common/IconButton';
 import { ListScreen } from 'src/components/common/ListScreen';
 import { SearchField } from 'src/components/common/SearchField';
-import { MAX_SEGMENT_TEXT_SCALE, SegmentedControl } from 'src/components/common/SegmentedControl';
+import { SegmentedControl } from 'src/components/common/SegmentedControl';
+import { useToolbarTextScale } from 'src/components/common/Toolbar';
 import { SavedItemRow } from 'src/components/screens/SavedLists/SavedItemRow';
 import type { Bookmark, BookmarkKind } from 'src/domain/bookmarks/bookmark';
 import { searchBookmarks } from 'src/domain/bookmarks/searchBookmarks';
 import { formatCount } from 'src/domain/formatCount';
 import { useStores } from 'src/hooks/appContext';
 import { useHandDirection } from 'src/hooks/useSetting';
-import { useTextScale } from 'src/hooks/useTextScale';
 import type { ScreenProps } from 'src/routes/routeTypes';
 import { SPACING } from 'src/theme/metrics';
 import { useStore } from 'zustand';
@@ -54,7 +54,7 @@ function getEmptyState(isLoaded: boolean, itemCount: number): ReactElement {
 
 export function SavedListsScreen({ navigation }: ScreenProps<'SavedLists'>): ReactElement {
   const flexDirection = useHandDirection();
-  const segmentsWidth = SEGMENTS_WIDTH * Math.min(useTextScale(), MAX_SEGMENT_TEXT_SCALE);
+  const segmentsWidth = SEGMENTS_WIDTH * useToolbarTextScale();
   const [kind, setKind] = useState<BookmarkKind>('favorite');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);

@@ -20,6 +20,7 @@ export function CloudSection(): ReactElement {
   const sync = useStore(useStores().sync);
   const isOn = useSetting('syncOn');
   const { message, color } = describeSyncStatus(sync, useCurrentTime());
+  const hasCloudData = isOn || sync.lastPushedAt !== null;
   const canRetry = sync.status === 'error' || sync.status === 'unavailable';
   return (
     <>
@@ -40,7 +41,7 @@ export function CloudSection(): ReactElement {
         {canRetry && (
           <ActionRow icon={RefreshCw} title="Try again" onPress={() => sync.syncNow()} />
         )}
-        {isOn && (
+        {hasCloudData && (
           <ActionRow
             isDestructive
             icon={CloudOff}

@@ -9,11 +9,17 @@ import { SECTION_LABEL_HEIGHT, SPACING } from 'src/theme/metrics';
 
 const MIN_HEIGHT_FOR_STACKING = 640;
 
-export function Hero({ isPrivate }: { isPrivate: boolean }): ReactElement {
+interface HeroProps {
+  isPrivate: boolean;
+  /** True when controls follow at once, which must start below the reading area. */
+  fillsReadingArea: boolean;
+}
+
+export function Hero({ isPrivate, fillsReadingArea }: HeroProps): ReactElement {
   const { height, topInset, readingAreaHeight } = useScreenLayout();
   const isStacked = height >= MIN_HEIGHT_FOR_STACKING;
   const markSize = isStacked ? 64 : 44;
-  const minHeight = readingAreaHeight - SECTION_LABEL_HEIGHT;
+  const minHeight = fillsReadingArea ? readingAreaHeight - SECTION_LABEL_HEIGHT : 0;
   return (
     <View style={[styles.hero, { minHeight, paddingTop: topInset + SPACING.sm }]}>
       <View style={[styles.brand, !isStacked && styles.inlineBrand]}>

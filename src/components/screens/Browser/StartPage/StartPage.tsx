@@ -7,13 +7,19 @@ import { GestureGuideSection } from 'src/components/screens/Browser/StartPage/Ge
 import { Hero } from 'src/components/screens/Browser/StartPage/Hero';
 import { PrivateModeFacts } from 'src/components/screens/Browser/StartPage/PrivateModeFacts';
 import { UnreadSection } from 'src/components/screens/Browser/StartPage/UnreadSection';
+import { useStores } from 'src/hooks/appContext';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useSetting } from 'src/hooks/useSetting';
 import { BAR, SPACING } from 'src/theme/metrics';
+import { useStore } from 'zustand';
 
 export function StartPage(): ReactElement {
   const isPrivate = useSetting('privateMode');
   const isBarHidden = useSetting('barHidden');
+  const hasBookmarks = useStore(
+    useStores().bookmarks,
+    state => state.favorites.length + state.readLaterItems.length > 0,
+  );
   const { sidePadding, barBottomPadding } = useScreenLayout();
   const paddingBottom = SPACING.lg + (isBarHidden ? barBottomPadding + BAR.buttonRowHeight : 0);
   return (
@@ -25,7 +31,7 @@ export function StartPage(): ReactElement {
         tabIndex={0}
         contentContainerStyle={[styles.content, { paddingHorizontal: sidePadding }]}
       >
-        <Hero isPrivate={isPrivate} />
+        <Hero isPrivate={isPrivate} fillsReadingArea={hasBookmarks && !isPrivate} />
         {isPrivate ? (
           <PrivateModeFacts />
         ) : (
@@ -36,11 +42,11 @@ export function StartPage(): ReactElement {
           </>
         )}
       </ScrollView>
-      <View style={{ paddingHorizontal: sidePadding }}>
+      <View style={{ paddingHorizontal: sidePadding, paddingTop: SPACING.sm }}>
         <AddressPrompt />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: SPACING.sm } });
