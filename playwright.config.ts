@@ -38,7 +38,8 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Software GPU emulation is several times slower than plain software drawing.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   webServer: [
     {

@@ -3,6 +3,7 @@ import { PhoneSafeAreaProvider } from 'dev/PhoneSafeAreaProvider';
 import { formatPreviewOptions, parsePreviewOptions } from 'dev/previewOptions';
 import { prepareStorage } from 'dev/sampleData/prepareStorage';
 import { createPreviewServices } from 'dev/services/createPreviewServices';
+import { suppressGhostClicks } from 'dev/suppressGhostClicks';
 import type { Root } from 'react-dom/client';
 import { App } from 'src/App';
 
@@ -19,6 +20,7 @@ export async function renderApp(root: Root): Promise<void> {
   // Text is measured once, so the fonts must be ready first, as they are on the phone.
   await Promise.all([...document.fonts].map(font => font.load()));
   installDragCapture();
+  suppressGhostClicks();
   root.render(
     <PhoneSafeAreaProvider>
       <App services={createPreviewServices(options)} />

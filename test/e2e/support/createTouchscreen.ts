@@ -3,6 +3,8 @@ import { setTimeout } from 'node:timers/promises';
 
 const LONG_PRESS_DURATION_MS = 700;
 const SWIPE_STEP_COUNT = 4;
+/** A finger lifted while moving starts a fling, and Chromium drops the tap that follows one. */
+const SWIPE_REST_DURATION_MS = 150;
 
 interface Point {
   x: number;
@@ -68,6 +70,11 @@ export async function createTouchscreen(page: Page) {
       // Both events are queued at once, so that a busy machine cannot turn a tap into a long press.
       await Promise.all([dispatchTouch('touchStart', await getPoint(target)), release()]);
     },
+    /** A swipe in one step, queued at once so that it ends before a long press can begin. */
+    async flick(target: Target, offset: Partial<Point>) {
+      startPoint = await getPoint(target);
+      await Promise.all([dispatchTouch('touchStart', startPoint), moveTo(offset), release()]);
+    },
     async longPress(target: Target, durationMs = LONG_PRESS_DURATION_MS) {
       await press(target);
       await setTimeout(durationMs);
@@ -75,6 +82,7 @@ export async function createTouchscreen(page: Page) {
     },
     async swipe(target: Target, offset: Partial<Point>) {
       await drag(target, offset);
+      await setTimeout(SWIPE_REST_DURATION_MS);
       await release();
     },
   };

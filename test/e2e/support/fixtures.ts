@@ -1,11 +1,13 @@
 import { test as baseTest, expect, type FrameLocator } from '@playwright/test';
 import { formatPreviewOptions, type PreviewOptions } from 'dev/previewOptions';
 import { createTouchscreen, type Touchscreen } from 'test/e2e/support/createTouchscreen';
+import { createUser, type User } from 'test/e2e/support/createUser';
 
 interface Fixtures {
   /** Launches the app. A second call is a relaunch over the same storage. */
   openApp(options?: Partial<PreviewOptions>): Promise<void>;
   touch: Touchscreen;
+  user: User;
   /** The web page of the visible tab. */
   webPage: FrameLocator;
   /** The strength of each haptic so far, oldest first. */
@@ -31,6 +33,9 @@ export const test = baseTest.extend<Fixtures>({
   async webPage({ page }, provide) {
     const selector = 'iframe[title="Page"]:not([aria-hidden="true"] *):visible';
     await provide(page.locator(selector).contentFrame());
+  },
+  async user({ page, touch, webPage }, provide) {
+    await provide(createUser(page, touch, webPage));
   },
   async haptics({ page }, provide) {
     const strengths: string[] = [];
