@@ -60,12 +60,14 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       toolbar={
         <>
           <SearchField label="Search history" query={query} onChange={setQuery} />
-          <PillButton
-            title="Clear"
-            label="Clear history"
-            tone="caution"
-            onPress={() => navigation.navigate('ClearHistory')}
-          />
+          {query === '' && (
+            <PillButton
+              title="Clear"
+              label="Clear history"
+              tone="caution"
+              onPress={() => navigation.navigate('ClearHistory')}
+            />
+          )}
         </>
       }
     />

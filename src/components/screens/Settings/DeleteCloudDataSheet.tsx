@@ -9,7 +9,7 @@ export function DeleteCloudDataSheet(): ReactElement {
   return (
     <ConfirmationSheet
       title="Delete iCloud data?"
-      message="Removes your saved lists, history and tabs from iCloud and turns sync off. Everything stays on this iPhone."
+      message="Removes your saved lists, history and tabs from iCloud and turns sync off on all your devices. Each device keeps its own copy."
       confirmTitle="Delete"
       isDestructive
       isBusy={isRunning}

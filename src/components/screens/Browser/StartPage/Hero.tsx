@@ -5,21 +5,21 @@ import { AppText } from 'src/components/common/AppText';
 import { BrandMark } from 'src/components/common/BrandMark';
 import { IconTile } from 'src/components/common/IconTile';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
-import { SECTION_LABEL_HEIGHT, SPACING } from 'src/theme/metrics';
+import { SPACING } from 'src/theme/metrics';
 
 const MIN_HEIGHT_FOR_STACKING = 640;
 
 interface HeroProps {
   isPrivate: boolean;
-  /** True when controls follow at once, which must start below the reading area. */
-  fillsReadingArea: boolean;
+  /** The distance from the hero to the first control, which must lie below the reading area. */
+  firstControlOffset: number;
 }
 
-export function Hero({ isPrivate, fillsReadingArea }: HeroProps): ReactElement {
+export function Hero({ isPrivate, firstControlOffset }: HeroProps): ReactElement {
   const { height, topInset, readingAreaHeight } = useScreenLayout();
   const isStacked = height >= MIN_HEIGHT_FOR_STACKING;
   const markSize = isStacked ? 64 : 44;
-  const minHeight = fillsReadingArea ? readingAreaHeight - SECTION_LABEL_HEIGHT : 0;
+  const minHeight = readingAreaHeight - firstControlOffset;
   return (
     <View style={[styles.hero, { minHeight, paddingTop: topInset + SPACING.sm }]}>
       <View style={[styles.brand, !isStacked && styles.inlineBrand]}>

@@ -10,7 +10,7 @@ import { UnreadSection } from 'src/components/screens/Browser/StartPage/UnreadSe
 import { useStores } from 'src/hooks/appContext';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useSetting } from 'src/hooks/useSetting';
-import { BAR, SPACING } from 'src/theme/metrics';
+import { BAR, MIN_ROW_HEIGHT, SECTION_LABEL_HEIGHT, SPACING } from 'src/theme/metrics';
 import { useStore } from 'zustand';
 
 export function StartPage(): ReactElement {
@@ -22,6 +22,8 @@ export function StartPage(): ReactElement {
   );
   const { sidePadding, barBottomPadding } = useScreenLayout();
   const paddingBottom = SPACING.lg + (isBarHidden ? barBottomPadding + BAR.buttonRowHeight : 0);
+  const firstControlOffset =
+    SECTION_LABEL_HEIGHT + (hasBookmarks && !isPrivate ? 0 : MIN_ROW_HEIGHT);
   return (
     <View style={[StyleSheet.absoluteFill, { paddingBottom }]}>
       <GlowBackground />
@@ -31,7 +33,7 @@ export function StartPage(): ReactElement {
         tabIndex={0}
         contentContainerStyle={[styles.content, { paddingHorizontal: sidePadding }]}
       >
-        <Hero isPrivate={isPrivate} fillsReadingArea={hasBookmarks && !isPrivate} />
+        <Hero isPrivate={isPrivate} firstControlOffset={firstControlOffset} />
         {isPrivate ? (
           <PrivateModeFacts />
         ) : (
