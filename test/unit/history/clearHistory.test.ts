@@ -76,15 +76,13 @@ test('Undo of an earlier delete restores nothing that was cleared', async () => 
 test('completes an interrupted clear at the next launch', async () => {
   const app = await launchWithVisits();
   const endTime = app.clock.time;
-  app
-    .getState()
-    .clearCollection.putRecord({
-      id: 'clear',
-      updatedAt: endTime,
-      deleted: false,
-      startTime: 0,
-      endTime,
-    });
+  app.getState().clearCollection.putRecord({
+    id: 'clear',
+    updatedAt: endTime,
+    deleted: false,
+    startTime: 0,
+    endTime,
+  });
 
   const relaunchedApp = await launchHistory(app.services);
 
