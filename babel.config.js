@@ -16,7 +16,7 @@ function assertReleaseApiUrl() {
 }
 
 module.exports = api => {
-  if (api.env('production')) {
+  if (api.env() === 'production') {
     assertReleaseApiUrl();
   }
   return {

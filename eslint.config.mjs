@@ -36,6 +36,10 @@ export default typescript.config(
           name,
           message: "React Native's parser misreads hosts. Import whatwg-url-minimum.",
         })),
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map(name => ({
+          name,
+          message: 'Every request of the app goes through src/networking/createHttpClient.ts.',
+        })),
         ...MISSING_HERMES_GLOBALS.map(name => ({ name, message: HERMES_MESSAGE })),
       ],
       'no-restricted-properties': [
