@@ -10,7 +10,7 @@ interface PageOpener {
 
 export function useOpenPage(): PageOpener {
   const navigation = useAppNavigation();
-  const { bookmarks, pageController } = useStores();
+  const { bookmarks, pageController, settings } = useStores();
 
   function openPage(url: string, httpUrl?: string | null): void {
     pageController.openUrl(url, httpUrl);
@@ -20,7 +20,10 @@ export function useOpenPage(): PageOpener {
   return {
     openPage,
     openBookmark({ id, url }) {
-      bookmarks.getState().markAsRead(id);
+      // The mark is stored and synced, so it would be a trace of a private visit.
+      if (!settings.getState().privateMode) {
+        bookmarks.getState().markAsRead(id);
+      }
       openPage(url);
     },
   };

@@ -11,27 +11,26 @@ export function usePagePrompts(): void {
   const { haptics } = useServices();
   const { appLinks, downloads, linkMenu } = useStores();
   const link = useStore(linkMenu, state => state.link);
-  const appUrl = useStore(appLinks, state => state.requestedUrl);
+  const appRequest = useStore(appLinks, state => state.request);
   const offer = useStore(downloads, state => state.offer);
 
   useEffect(() => {
-    if (link) {
-      linkMenu.getState().dismissLinkMenu();
-    }
     if (link && navigation.isFocused()) {
       haptics.playImpact('medium');
       navigation.navigate('LinkMenu', link);
+    } else if (link) {
+      linkMenu.getState().dismissLinkMenu();
     }
   }, [link, linkMenu, haptics, navigation]);
 
   useEffect(() => {
     // A closing sheet has already declined its request in the store, but not yet in this render.
-    const { requestedUrl } = appLinks.getState();
+    const { request } = appLinks.getState();
     const pendingOffer = downloads.getState().offer;
-    if (isFocused && requestedUrl !== null) {
-      navigation.navigate('OpenApp', { url: requestedUrl });
+    if (isFocused && request) {
+      navigation.navigate('OpenApp', request);
     } else if (isFocused && pendingOffer) {
       navigation.navigate('DownloadOffer', pendingOffer);
     }
-  }, [isFocused, appUrl, offer, appLinks, downloads, navigation]);
+  }, [isFocused, appRequest, offer, appLinks, downloads, navigation]);
 }

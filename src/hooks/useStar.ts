@@ -19,7 +19,7 @@ interface Star {
 
 export function useStar(): Star {
   const navigation = useAppNavigation();
-  const { articles, bookmarks, toasts } = useStores();
+  const { articles, bookmarks, pageViews, toasts } = useStores();
   const { tabId, url, host, title, isLoaded } = useActivePage();
   const { findBookmark, saveBookmark } = bookmarks.getState();
   const isEnabled = isLoaded && host !== '';
@@ -27,6 +27,17 @@ export function useStar(): Star {
     bookmarks,
     state => isEnabled && !!state.findBookmark('favorite', url),
   );
+
+  /** A page that is still loading is saved now, in case it is closed, and again when complete. */
+  async function saveOfflineCopy(): Promise<void> {
+    const { getPage, waitUntilIdle } = pageViews.getState();
+    const { phase, committedUrl } = getPage(tabId);
+    await articles.getState().saveOfflineCopy(tabId, url);
+    await waitUntilIdle(tabId);
+    if (phase === 'committed' && getPage(tabId).committedUrl === committedUrl) {
+      await articles.getState().saveOfflineCopy(tabId, url);
+    }
+  }
 
   return {
     isEnabled,
@@ -48,7 +59,7 @@ export function useStar(): Star {
       const result = await saveBookmark('readLater', { url, title });
       if (result !== 'failed') {
         toasts.getState().showToast({ message: READ_LATER_MESSAGES[result] });
-        await articles.getState().saveOfflineCopy(tabId, url);
+        await saveOfflineCopy();
       }
     },
   };

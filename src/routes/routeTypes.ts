@@ -11,8 +11,8 @@ export type RouteParameters = {
   CloseAllTabs: undefined;
   MagicMenu: undefined;
   LinkMenu: { tabId: string; url: string; text: string };
-  OpenApp: { url: string };
-  DownloadOffer: { fileName: string; host: string; bytesTotal: number | null };
+  OpenApp: { url: string; host: string };
+  DownloadOffer: { transferId: string; fileName: string; host: string; bytesTotal: number | null };
   RemoveFavorite: { bookmarkId: string; title: string; host: string };
   Reader: { tabId: string; url: string };
   SavedLists: undefined;

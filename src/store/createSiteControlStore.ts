@@ -4,7 +4,7 @@ import {
   siteControlsSchema,
   type SiteControls,
 } from 'src/domain/siteControls/siteControls';
-import { haveClosedAllPrivateTabs } from 'src/domain/tabs/closeTabs';
+import { hasPrivateSessionEnded } from 'src/domain/tabs/closeTabs';
 import type { SiteExceptions } from 'src/services/pageEngine';
 import type { StoreContext } from 'src/store/createStoreContext';
 import type { TabStore } from 'src/store/tabs/createTabStore';
@@ -91,7 +91,7 @@ export function createSiteControlStore(
   pushSiteExceptions(store.getState());
   store.subscribe(pushSiteExceptions);
   tabs.subscribe((tabSet, previousTabSet) => {
-    if (haveClosedAllPrivateTabs(previousTabSet, tabSet)) {
+    if (hasPrivateSessionEnded(previousTabSet, tabSet)) {
       store.setState({ privateControls: [] });
     }
   });

@@ -70,10 +70,26 @@ export function createStores(services: DeviceServices): Stores {
     ]).catch(() => context.toasts.getState().showError('Couldn’t finish clearing history'));
   });
 
+  downloads.subscribe(({ offer }, previousState) => {
+    if (previousState.offer && !offer) {
+      pageController.removeUnusedLinkTab();
+    }
+  });
+
   async function loadLists(): Promise<void> {
+    favicons.getState().openCache();
     await bookmarks.getState().loadBookmarks();
     articles.getState().loadOfflineIndex();
     await history.getState().loadHistory();
+    const { favorites, readLaterItems } = bookmarks.getState();
+    await favicons
+      .getState()
+      .removeUnusedFavicons([
+        tabs.getState().tabs,
+        favorites,
+        readLaterItems,
+        history.getState().entries,
+      ]);
   }
 
   return {
@@ -86,7 +102,7 @@ export function createStores(services: DeviceServices): Stores {
     favicons,
     find: createFindStore(channel),
     history,
-    linkMenu: createLinkMenuStore(channel, tabs),
+    linkMenu: createLinkMenuStore(context, channel, tabs),
     pageController,
     pageViews,
     settings: context.settings,

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, type LaunchedApp, relaunchApp } from 'test/screens/support/launchApp';
+import {
+  launchApp,
+  type LaunchedApp,
+  relaunchApp,
+  runAndFlush,
+} from 'test/screens/support/launchApp';
 import { getButton, getRowLabels, getRowTitles, getVisibleUrl } from 'test/screens/support/queries';
-import { MAPS_URL, NEWS_URL, SHOP_URL } from 'test/screens/support/samplePages';
+import { MAPS_URL, NEWS_PAGE, NEWS_URL, SHOP_URL } from 'test/screens/support/samplePages';
 import {
   chooseMenuItem,
   enterText,
@@ -10,6 +15,7 @@ import {
   performAccessibilityAction,
   pressBarButton,
   pressButton,
+  toggleMenuSwitch,
   visitAddress,
 } from 'test/screens/support/userActions';
 
@@ -172,4 +178,49 @@ test('a Read Later item opens its offline copy when the page cannot load', async
 
   expect(screen.getByTestId('reader')).toHaveTextContent(/the copy saved with Read Later/);
   expect(screen.getByTestId('reader')).toHaveTextContent(/The news reached the harbour/);
+});
+
+test('an article saved while it loads is saved again when it is complete', async () => {
+  const app = await launchApp();
+  app.pagesByUrl[NEWS_URL] = { ...NEWS_PAGE, article: undefined };
+  await visitAddress(NEWS_URL);
+  const [[tabId]] = app.pageEngine.getCalls('setActiveTabId');
+  await runAndFlush(() =>
+    app.pageEngine.emit({ tabId, type: 'committed', url: NEWS_URL, mimeType: 'text/html' }),
+  );
+  await longPressBarButton('Star');
+
+  app.pagesByUrl[NEWS_URL] = NEWS_PAGE;
+  await runAndFlush(() => app.pageEngine.emit({ tabId, type: 'finished' }));
+
+  await openReadLater();
+  expect(getRowLabels()).toEqual([expect.stringContaining('Available offline')]);
+});
+
+test('a Read Later item opened in private mode stays unread', async () => {
+  await launchApp();
+  await visitAddress(NEWS_URL);
+  await longPressBarButton('Star');
+  await toggleMenuSwitch('Private mode');
+  await openReadLater();
+
+  await pressButton(/^Night ferries, news\.example/);
+
+  await openReadLater();
+  expect(getRowLabels()).toEqual([expect.stringContaining('Unread')]);
+});
+
+test.each([
+  ['the bar', async () => undefined],
+  ['the Tab Menu', () => pressBarButton('Tabs')],
+  ['History', () => chooseMenuItem('History')],
+  ['Saved Lists', () => chooseMenuItem('Saved Lists')],
+])('%s displays a host with one Cyrillic letter in punycode', async (_name, openScreen) => {
+  await launchApp();
+  await visitAddress('n\u0435ws.example');
+  await pressBarButton('Star');
+
+  await openScreen();
+
+  expect(screen.getAllByText('xn--nws-rdd.example')).not.toEqual([]);
 });

@@ -4,6 +4,8 @@ import type { LoadFailure } from 'src/domain/pages/loadFailure';
 interface PageRequest {
   url: string;
   httpUrl: string | null;
+  /** True when the tab was blank, as it becomes again if the load ends without a document. */
+  isFirstLoad: boolean;
   hasStarted: boolean;
 }
 

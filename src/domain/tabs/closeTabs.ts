@@ -44,6 +44,7 @@ export function closeTabs(tabSet: TabSet, tabIds: Set<string>, currentTime: numb
   const normalTabs = getModeTabs(tabSet, false);
   const stackedTabs = normalTabs
     .filter(tab => tabIds.has(tab.id) && !(isBlankTab(tab) && normalTabs.length === 1))
+    .slice(-MAX_CLOSED_TAB_COUNT)
     .map(tab => createClosedTab(tab, currentTime));
   const closedTabs =
     stackedTabs.length === 0
@@ -91,8 +92,10 @@ export function undoClose(
   );
 }
 
-/** True when the change ended the private session, even if a new blank private tab replaced it. */
-export function haveClosedAllPrivateTabs(previousTabSet: TabSet, tabSet: TabSet): boolean {
-  const privateTabs = getModeTabs(previousTabSet, true);
-  return privateTabs.length > 0 && !privateTabs.some(({ id }) => findTab(tabSet, id));
+/** True when a private tab was closed and only blank private tabs remain, if any. */
+export function hasPrivateSessionEnded(previousTabSet: TabSet, tabSet: TabSet): boolean {
+  return (
+    getModeTabs(tabSet, true).every(isBlankTab) &&
+    getModeTabs(previousTabSet, true).some(({ id }) => !findTab(tabSet, id))
+  );
 }

@@ -46,6 +46,14 @@ export function createDownloadOffers(
     return takenOffer;
   }
 
+  function declineOffer(): void {
+    const declinedOffer = takeOffer();
+    if (declinedOffer) {
+      declines.push({ tabId: declinedOffer.origin.tabId, declinedAt: clock.getTime() });
+      downloader.cancelTransfer(declinedOffer.offer.transferId);
+    }
+  }
+
   function hasReachedDeclineLimit(tabId: string): boolean {
     declines = declines.filter(
       ({ declinedAt }) => clock.getTime() - declinedAt < DECLINE_WINDOW_MS,
@@ -83,14 +91,11 @@ export function createDownloadOffers(
     }
   });
 
-  return {
-    takeOffer,
-    declineOffer() {
-      const declinedOffer = takeOffer();
-      if (declinedOffer) {
-        declines.push({ tabId: declinedOffer.origin.tabId, declinedAt: clock.getTime() });
-        downloader.cancelTransfer(declinedOffer.offer.transferId);
-      }
-    },
-  };
+  tabs.subscribe(({ activeTabId }) => {
+    if (pendingOffer && pendingOffer.origin.tabId !== activeTabId) {
+      declineOffer();
+    }
+  });
+
+  return { takeOffer, declineOffer };
 }

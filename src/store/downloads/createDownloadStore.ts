@@ -21,7 +21,7 @@ interface DownloadState extends DownloadList {
   offer: DownloadOffer | null;
   /** Fails the downloads that the last launch left unfinished, and deletes their partial files. */
   loadDownloads(): Promise<void>;
-  /** Requests the http(s) `url` with the cookies of the tab. */
+  /** Requests the http(s) or `blob:` `url` with the cookies of the tab. */
   startDownload(request: { url: string; tabId: string }): void;
   acceptOffer(): void;
   declineOffer(): void;
@@ -82,7 +82,9 @@ export function createDownloadStore(context: StoreContext, tabs: TabStore): Down
         return files.deleteStaleFiles();
       },
       startDownload({ url: requestedUrl, tabId }) {
-        const url = parseWebUrl(requestedUrl)?.href;
+        const url = requestedUrl.startsWith('blob:')
+          ? requestedUrl
+          : parseWebUrl(requestedUrl)?.href;
         const tab = tabs.getState().tabs.find(({ id }) => id === tabId);
         if (!url || !tab) {
           toasts.getState().showError('Couldn’t start the download');

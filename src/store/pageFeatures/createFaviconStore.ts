@@ -1,4 +1,5 @@
 import { getHost, parseWebUrl, removeCredentials } from 'src/domain/address/parseUrl';
+import { isInTimeRange, type TimeRange } from 'src/domain/history/historyClear';
 import { isRecordableUrl } from 'src/domain/pages/recordLimits';
 import type { Tab } from 'src/domain/tabs/tab';
 import type { StoreContext } from 'src/store/createStoreContext';
@@ -19,10 +20,14 @@ type Favicon = z.infer<typeof faviconSchema>;
 interface FaviconState {
   /** Advances with each change to the cache, so that selectors run again. */
   revision: number;
+  /** Until this is called `getFavicon` reads nothing, so the first frame does not open the file. */
+  openCache(): void;
   /** Returns a cached `data:` URI, and never makes a request. */
   getFavicon(host: string): string | undefined;
   /** Removes the favicons that were fetched in the inclusive range. */
-  removeFavicons(range: { startTime: number; endTime: number }): Promise<void>;
+  removeFavicons(range: TimeRange): Promise<void>;
+  /** Removes each favicon from an earlier launch whose host is in none of `lists`. */
+  removeUnusedFavicons(lists: { host: string }[][]): Promise<void>;
 }
 
 export type FaviconStore = StoreApi<FaviconState>;
@@ -61,6 +66,14 @@ export function createFaviconStore(
     store.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
+  async function eraseRemovedFavicons(): Promise<void> {
+    faviconsByHost.clear();
+    advanceRevision();
+    await database
+      .eraseDeletedValues('favicons')
+      .catch(() => toasts.getState().showError('Couldn’t erase the site icons. Try again.'));
+  }
+
   async function fetchFavicon(tabId: string, pageUrl: string, host: string): Promise<void> {
     const answer = await channel.requestAnswer(tabId, 'getFaviconUrl');
     if (answer?.type !== 'faviconUrlFound' || requestedHosts.has(host) || !findNormalTab(tabId)) {
@@ -94,23 +107,31 @@ export function createFaviconStore(
     }
   }
 
-  const store = createStore<FaviconState>(() => ({
+  const store = createStore<FaviconState>((_set, get) => ({
     revision: 0,
-    getFavicon: host => readFavicon(host)?.dataUri,
-    async removeFavicons({ startTime, endTime }) {
+    openCache: advanceRevision,
+    getFavicon: host => (get().revision === 0 ? undefined : readFavicon(host)?.dataUri),
+    async removeFavicons(range) {
       requestedHosts.clear();
       await forEachInSlices(table.readIds(), host => {
         const favicon = table.read(host);
-        if (favicon && favicon.fetchedAt >= startTime && favicon.fetchedAt <= endTime) {
+        if (favicon && isInTimeRange(favicon.fetchedAt, range)) {
           table.remove(host);
         }
       });
       table.removeQuarantinedRecords();
-      faviconsByHost.clear();
-      advanceRevision();
-      await database
-        .eraseDeletedValues('favicons')
-        .catch(() => toasts.getState().showError('Couldn’t erase the site icons. Try again.'));
+      await eraseRemovedFavicons();
+    },
+    async removeUnusedFavicons(lists) {
+      const unusedHosts = new Set(table.readIds());
+      for (const list of lists) {
+        await forEachInSlices(list, ({ host }) => unusedHosts.delete(host));
+      }
+      requestedHosts.forEach(host => unusedHosts.delete(host));
+      if (unusedHosts.size > 0) {
+        await forEachInSlices(unusedHosts, table.remove);
+        await eraseRemovedFavicons();
+      }
     },
   }));
 

@@ -1,4 +1,5 @@
 import { isAppUrl } from 'src/domain/address/isAppUrl';
+import { getActiveTab } from 'src/domain/tabs/tabSet';
 import type { StoreContext } from 'src/store/createStoreContext';
 import type { TabStore } from 'src/store/tabs/createTabStore';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -7,8 +8,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 const REPEAT_REQUEST_DELAY_MS = 2000;
 
 interface AppLinkState {
-  /** A URL for another app that awaits the user's confirmation. */
-  requestedUrl: string | null;
+  /** A URL for another app that awaits confirmation, with the host that asked for it. */
+  request: { url: string; host: string } | null;
   acceptRequest(): Promise<void>;
   declineRequest(): void;
 }
@@ -22,20 +23,20 @@ export function createAppLinkStore(
   let declinedAt = -Infinity;
 
   const store = createStore<AppLinkState>((set, get) => ({
-    requestedUrl: null,
+    request: null,
     async acceptRequest() {
-      const { requestedUrl } = get();
-      set({ requestedUrl: null });
-      if (requestedUrl !== null) {
+      const { request } = get();
+      set({ request: null });
+      if (request) {
         await services.appLauncher
-          .openUrl(requestedUrl)
+          .openUrl(request.url)
           .catch(() => toasts.getState().showError('No app on this iPhone can open that link'));
       }
     },
     declineRequest() {
-      if (get().requestedUrl !== null) {
+      if (get().request) {
         declinedAt = services.clock.getTime();
-        set({ requestedUrl: null });
+        set({ request: null });
       }
     },
   }));
@@ -48,15 +49,15 @@ export function createAppLinkStore(
       isRequest &&
       isAppUrl(event.url) &&
       event.tabId === tabs.getState().activeTabId &&
-      store.getState().requestedUrl === null &&
+      store.getState().request === null &&
       Math.abs(services.clock.getTime() - declinedAt) >= REPEAT_REQUEST_DELAY_MS
     ) {
-      store.setState({ requestedUrl: event.url });
+      store.setState({ request: { url: event.url, host: getActiveTab(tabs.getState()).host } });
     }
   });
   tabs.subscribe((tabSet, previousTabSet) => {
     if (tabSet.activeTabId !== previousTabSet.activeTabId) {
-      store.setState({ requestedUrl: null });
+      store.setState({ request: null });
     }
   });
   return store;

@@ -3,7 +3,7 @@ import { getTabUrl } from 'src/domain/pages/getTabUrl';
 import type { LoadFailureReason } from 'src/domain/pages/loadFailure';
 import { addTermination, isCrashLoop } from 'src/domain/pages/pageState';
 import { normalizeTitle } from 'src/domain/pages/recordLimits';
-import { isBlankTab, type Tab } from 'src/domain/tabs/tab';
+import type { Tab } from 'src/domain/tabs/tab';
 import { findTab } from 'src/domain/tabs/tabSet';
 import type { PageEvent } from 'src/services/pageEngine';
 import type { DeviceServices } from 'src/services/services';
@@ -31,7 +31,7 @@ export function createNavigationHandler(dependencies: Dependencies): (event: Pag
     const { title, committedUrl } = getPage(tab.id);
     if (title !== '' && title !== tab.title && committedUrl !== null) {
       updateTab(tab.id, { title });
-      visitRecorder.recordTitle(tab.id);
+      visitRecorder.recordTitle(tab.id, tab.title);
     }
   }
 
@@ -80,9 +80,6 @@ export function createNavigationHandler(dependencies: Dependencies): (event: Pag
       failure: { url, reason, httpUrl },
       ...(reason === 'crashed' && { committedUrl: null, terminationTimes: [] }),
     });
-    if (isBlankTab(tab)) {
-      updateTab(tab.id, { url: getTabUrl(url) ?? '' });
-    }
   }
 
   function handleFinish(tab: Tab): void {
@@ -101,7 +98,8 @@ export function createNavigationHandler(dependencies: Dependencies): (event: Pag
       if (isRestoring && tab.scrollY > 0) {
         pageEngine.scrollToOffset(tab.id, tab.scrollY, false);
       }
-    } else if (committedUrl === null && isBlankTab(tab)) {
+    } else if (committedUrl === null && request?.isFirstLoad) {
+      updateTab(tab.id, { url: '' });
       pageEngine.discardTabState(tab.id);
       removePage(tab.id);
     } else if (committedUrl === null && !failure) {

@@ -1,7 +1,9 @@
+import { isAppUrl } from 'src/domain/address/isAppUrl';
 import { parseWebUrl } from 'src/domain/address/parseUrl';
 import { getTabUrl } from 'src/domain/pages/getTabUrl';
 import { isFailureDismissible } from 'src/domain/pages/pageState';
-import { getActiveTab, type TabSet } from 'src/domain/tabs/tabSet';
+import { isBlankTab } from 'src/domain/tabs/tab';
+import { findTab, getActiveTab } from 'src/domain/tabs/tabSet';
 import type { BlockingStore } from 'src/store/blocking/createBlockingStore';
 import type { StoreContext } from 'src/store/createStoreContext';
 import type { HistoryStore } from 'src/store/history/createHistoryStore';
@@ -17,6 +19,8 @@ export interface PageController {
   openUrl(url: string, httpUrl?: string | null): void;
   /** A tab opened from a private tab is private, whatever `isPrivate` says. */
   openUrlInNewTab(url: string, options?: { isPrivate: boolean }): void;
+  /** Removes the tab that a link opened last, if that link turned out to be a download. */
+  removeUnusedLinkTab(): void;
   /** On an error page, loads the URL that failed. */
   reload(): void;
   stopLoading(): void;
@@ -37,13 +41,13 @@ interface Dependencies {
 }
 
 export function createPageController(
-  { services }: StoreContext,
+  { services, toasts }: StoreContext,
   { tabs, pageViews, history, blocking }: Dependencies,
 ): PageController {
   const { pageEngine, haptics } = services;
   const { getPage, updatePage, isMounted, unmountViews, removePage } = pageViews.getState();
   const scrollRecorder = createScrollRecorder(tabs);
-  const visitRecorder = createVisitRecorder(tabs, history);
+  const visitRecorder = createVisitRecorder(services.clock, tabs, history);
   const handleNavigationEvent = createNavigationHandler({
     services,
     tabs,
@@ -51,6 +55,7 @@ export function createPageController(
     scrollRecorder,
     visitRecorder,
   });
+  let linkTabId = '';
   const getActiveTabId = (): string => tabs.getState().activeTabId;
 
   /** No page loads before the rule lists are attached. */
@@ -61,23 +66,24 @@ export function createPageController(
     }
   }
 
-  /** Discards the page of each tab that was closed, or that sync moved to another URL. */
-  function discardStalePages(tabSet: TabSet, previousTabSet: TabSet): void {
-    const tabsById = new Map(tabSet.tabs.map(tab => [tab.id, tab]));
-    for (const { id, url: previousUrl } of previousTabSet.tabs) {
-      const url = tabsById.get(id)?.url;
-      const { committedUrl, failure } = getPage(id);
-      if (url !== previousUrl && url !== getTabUrl(failure?.url ?? committedUrl ?? '')) {
-        pageEngine.discardTabState(id);
-        removePage(id);
-      }
-    }
+  function discardPage(tabId: string): void {
+    pageEngine.discardTabState(tabId);
+    removePage(tabId);
   }
 
   const controller: PageController = {
     openUrl(url, httpUrl = null) {
-      const tabId = getActiveTabId();
-      updatePage(tabId, { request: { url, httpUrl, hasStarted: false }, isRestoring: false });
+      const tab = getActiveTab(tabs.getState());
+      const tabId = tab.id;
+      const isFirstLoad = isBlankTab(tab) || getPage(tabId).request?.isFirstLoad === true;
+      updatePage(tabId, {
+        request: { url, httpUrl, isFirstLoad, hasStarted: false },
+        isRestoring: false,
+      });
+      if (getPage(tabId).committedUrl === null && getTabUrl(url) !== tab.url) {
+        // With no document to keep, the request is the address that a relaunch or Undo restores.
+        tabs.getState().updateTab(tabId, { url: getTabUrl(url) ?? '', title: '', scrollY: 0 });
+      }
       if (isMounted(tabId)) {
         pageEngine.loadUrl(tabId, url);
       } else {
@@ -88,8 +94,14 @@ export function createPageController(
       const opener = getActiveTab(tabs.getState());
       const isPrivate = opener.isPrivate || options?.isPrivate === true;
       const position = isPrivate === opener.isPrivate ? opener.position + 1 : undefined;
-      tabs.getState().openBlankTab({ isPrivate, position });
+      linkTabId = tabs.getState().openBlankTab({ isPrivate, position });
       controller.openUrl(url);
+    },
+    removeUnusedLinkTab() {
+      const tab = findTab(tabs.getState(), linkTabId);
+      if (tab && isBlankTab(tab)) {
+        tabs.getState().removeTab(tab.id);
+      }
     },
     reload() {
       const tabId = getActiveTabId();
@@ -147,9 +159,16 @@ export function createPageController(
       handleNavigationEvent(event);
       return;
     }
+    if (event.tabId !== getActiveTabId() || isAppUrl(event.url)) {
+      return;
+    }
     const url = parseWebUrl(event.url);
-    if (url && event.tabId === getActiveTabId()) {
+    if (url) {
       controller.openUrlInNewTab(url.href);
+    } else {
+      toasts
+        .getState()
+        .showError('This page tried to open a kind of window that Pollex can’t show');
     }
   });
   blocking.subscribe((state, previousState) => {
@@ -157,9 +176,13 @@ export function createPageController(
       mountActiveView();
     }
   });
+  tabs.getState().subscribeToRemoteNavigations(discardPage);
   tabs.subscribe((tabSet, previousTabSet) => {
     if (tabSet.tabs !== previousTabSet.tabs) {
-      discardStalePages(tabSet, previousTabSet);
+      const openTabIds = new Set(tabSet.tabs.map(tab => tab.id));
+      previousTabSet.tabs
+        .filter(({ id }) => !openTabIds.has(id))
+        .forEach(({ id }) => discardPage(id));
     }
     if (tabSet.activeTabId !== previousTabSet.activeTabId) {
       pageEngine.setActiveTabId(tabSet.activeTabId);

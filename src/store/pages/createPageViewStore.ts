@@ -19,13 +19,15 @@ interface PageViewState {
   /** Keeps only an uncommitted request, which the next mount loads. */
   unmountViews(tabIds: string[]): void;
   removePage(tabId: string): void;
+  /** Resolves once the tab is not loading, which includes its being closed or unloaded. */
+  waitUntilIdle(tabId: string): Promise<void>;
 }
 
 export type PageViewStore = StoreApi<PageViewState>;
 
 /** Which tabs have a page view, and the load state of each. */
 export function createPageViewStore(tabs: TabStore): PageViewStore {
-  return createStore<PageViewState>((set, get) => ({
+  return createStore<PageViewState>((set, get, store) => ({
     mountedViews: [],
     pagesByTabId: {},
 
@@ -38,7 +40,7 @@ export function createPageViewStore(tabs: TabStore): PageViewStore {
     mountActiveView() {
       const tab = getActiveTab(tabs.getState());
       const { request } = get().getPage(tab.id);
-      if (get().isMounted(tab.id) || (isBlankTab(tab) && !request)) {
+      if (get().isMounted(tab.id) || isBlankTab(tab)) {
         return;
       }
       const evictedTabIds = tabs
@@ -63,5 +65,16 @@ export function createPageViewStore(tabs: TabStore): PageViewStore {
       const { [tabId]: removedPage, ...pagesByTabId } = get().pagesByTabId;
       set({ pagesByTabId, mountedViews: get().mountedViews.filter(view => view.tabId !== tabId) });
     },
+    waitUntilIdle: tabId =>
+      new Promise(resolve => {
+        const unsubscribe = store.subscribe(resolveIfIdle);
+        function resolveIfIdle(): void {
+          if (get().getPage(tabId).phase === 'idle') {
+            unsubscribe();
+            resolve();
+          }
+        }
+        resolveIfIdle();
+      }),
   }));
 }

@@ -3,7 +3,7 @@ import { getNextUpdatedAt } from 'src/domain/getNextUpdatedAt';
 import { isInTimeRange, type TimeRange } from 'src/domain/history/historyClear';
 import {
   closeTabs,
-  haveClosedAllPrivateTabs,
+  hasPrivateSessionEnded,
   removeTabs,
   reopenClosedTab,
   undoClose,
@@ -20,6 +20,7 @@ import {
   selectTab,
   type TabSet,
 } from 'src/domain/tabs/tabSet';
+import { createEmitter } from 'src/services/createEmitter';
 import type { StoreContext } from 'src/store/createStoreContext';
 import { createTabPersistence } from 'src/store/tabs/createTabPersistence';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -35,12 +36,16 @@ interface TabState extends TabSet {
   setPrivateMode(isPrivate: boolean): void;
   updateTab(tabId: string, changes: TabChanges): void;
   closeTab(tabId: string): void;
+  /** Closes a tab that never showed a page, with no stack entry or Undo. */
+  removeTab(tabId: string): void;
   /** Closes the tabs of the current mode. */
   closeAllTabs(): void;
   reopenClosedTab(): void;
   removeClosedTabs(range: TimeRange): void;
   /** Adds new tabs last. Ignores a change to the active tab. */
   applyRemoteTabs(changes: { savedTabs: RemoteTab[]; deletedTabIds: string[] }): void;
+  /** Reports each open tab that `applyRemoteTabs` moves to another URL. */
+  subscribeToRemoteNavigations(listener: (tabId: string) => void): () => void;
 }
 
 export type TabStore = StoreApi<TabState>;
@@ -57,6 +62,7 @@ function applyTabChanges(tab: Tab, changes: TabChanges, currentTime: number): Ta
 export function createTabStore({ services, database, settings, toasts }: StoreContext): TabStore {
   const { getTime } = services.clock;
   const persistence = createTabPersistence(database);
+  const remoteNavigations = createEmitter<string>();
   const storedTabSet = persistence.readTabSet(getTime());
 
   function closeWithUndo(tabIds: string[], message: string): void {
@@ -96,6 +102,7 @@ export function createTabStore({ services, database, settings, toasts }: StoreCo
       set({ tabs });
     },
     closeTab: tabId => closeWithUndo([tabId], 'Tab closed'),
+    removeTab: tabId => set(removeTabs(get(), new Set([tabId]), getTime())),
     closeAllTabs() {
       const tabIds = getModeTabs(get(), getActiveTab(get()).isPrivate).map(tab => tab.id);
       closeWithUndo(tabIds, tabIds.length === 1 ? 'Tab closed' : `${tabIds.length} tabs closed`);
@@ -116,13 +123,18 @@ export function createTabStore({ services, database, settings, toasts }: StoreCo
       const { activeTabId } = get();
       const tabsById = new Map(get().tabs.map(tab => [tab.id, tab]));
       for (const remoteTab of savedTabs.filter(({ id }) => id !== activeTabId)) {
-        const localTab = tabsById.get(remoteTab.id) ?? createTab(getTime());
-        const scrollY = localTab.url === remoteTab.url ? localTab.scrollY : 0;
-        tabsById.set(remoteTab.id, { ...localTab, ...remoteTab, scrollY });
+        const localTab = tabsById.get(remoteTab.id);
+        const hasMoved = localTab !== undefined && localTab.url !== remoteTab.url;
+        const tab = { ...(localTab ?? createTab(getTime())), ...remoteTab };
+        tabsById.set(tab.id, hasMoved ? { ...tab, scrollY: 0 } : tab);
+        if (hasMoved) {
+          remoteNavigations.emit(tab.id);
+        }
       }
       const tabSet = { ...get(), tabs: arrangeTabs([...tabsById.values()]) };
       set(removeTabs(tabSet, new Set(deletedTabIds.filter(id => id !== activeTabId)), getTime()));
     },
+    subscribeToRemoteNavigations: remoteNavigations.subscribe,
   }));
 
   persistence.writeTabSet(store.getState());
@@ -132,7 +144,7 @@ export function createTabStore({ services, database, settings, toasts }: StoreCo
     if (isPrivate !== settings.getState().privateMode) {
       settings.getState().updateSettings({ privateMode: isPrivate });
     }
-    if (haveClosedAllPrivateTabs(previousState, state)) {
+    if (hasPrivateSessionEnded(previousState, state)) {
       services.pageEngine.resetPrivateDataStore();
     }
   });

@@ -11,6 +11,7 @@ const ALL_TIME = { startTime: 0, endTime: Infinity };
 function createFaviconHarness(services = createFakeServices()) {
   const app = createPageHarness(services);
   const favicons = createFaviconStore(app.context, app.channel, app.tabs);
+  favicons.getState().openCache();
   return {
     ...app,
     favicons,
@@ -128,4 +129,15 @@ test('discards an icon that was being fetched during a removal', async () => {
   await flushPromises();
 
   expect(app.hasFavicon('news.example')).toBe(false);
+});
+
+test('the next launch removes an icon whose host is in no list', async () => {
+  const firstApp = createFaviconHarness();
+  await firstApp.visitPage('https://news.example/');
+  await firstApp.visitPage('https://shop.example/');
+  const app = createFaviconHarness(createFakeServices(firstApp.context.services.storage));
+
+  await app.favicons.getState().removeUnusedFavicons([[], [{ host: 'shop.example' }]]);
+
+  expect([app.hasFavicon('news.example'), app.hasFavicon('shop.example')]).toEqual([false, true]);
 });

@@ -5,7 +5,7 @@ const LINK_URL = 'https://files.example/report.pdf';
 
 function createLinkMenuHarness() {
   const app = createPageHarness();
-  const linkMenu = createLinkMenuStore(app.channel, app.tabs);
+  const linkMenu = createLinkMenuStore(app.context, app.channel, app.tabs);
   return {
     ...app,
     getLink: () => linkMenu.getState().link,

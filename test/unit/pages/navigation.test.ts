@@ -193,3 +193,38 @@ test('closing the HTTP banner hides it for that load only', async () => {
 
   expect(app.getActivePage().isBannerDismissed).toBe(false);
 });
+
+test('a page under an error page keeps its view when it changes its own URL', async () => {
+  const app = await launchWithPage();
+  failRequest(app, SECOND_URL);
+
+  app.emitEvent({ type: 'urlChanged', url: `${FIRST_URL}#more` });
+
+  expect(app.getMountedTabIds()).toEqual([app.getActiveTabId()]);
+});
+
+test('a corrected address replaces the one that failed', async () => {
+  const app = await launchStores();
+  failRequest(app, FIRST_URL);
+
+  failRequest(app, SECOND_URL);
+
+  expect(app.getTabUrls()).toEqual([SECOND_URL]);
+});
+
+test('a new tab keeps its address across a relaunch before the load commits', async () => {
+  const app = await launchWithPage();
+
+  app.pageController.openUrlInNewTab(SECOND_URL);
+
+  expect((await launchStores(app.storage)).getTabUrls()).toEqual([FIRST_URL, SECOND_URL]);
+});
+
+test('a title that is set just before pushState does not rename the previous visit', async () => {
+  const app = await launchWithPage();
+
+  app.emitEvent({ type: 'titleChanged', title: 'Second' });
+  app.emitEvent({ type: 'urlChanged', url: `${FIRST_URL}second` });
+
+  expect(app.history.getState().entries).toMatchObject([{ url: FIRST_URL, title: 'First' }]);
+});

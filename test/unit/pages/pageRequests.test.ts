@@ -9,7 +9,11 @@ async function launchWithTwoTabs() {
   const app = await launchStores();
   const [activeTabId, backgroundTabId] = app.openTabs(FIRST_URL, SECOND_URL);
   app.tabs.getState().selectTab(activeTabId);
-  return { ...app, backgroundTabId, getRequestedUrl: () => app.appLinks.getState().requestedUrl };
+  return {
+    ...app,
+    backgroundTabId,
+    getRequestedUrl: () => app.appLinks.getState().request?.url ?? null,
+  };
 }
 
 describe('a new window', () => {
@@ -99,4 +103,84 @@ describe('an app link', () => {
 
     expect(app.getToast().isError).toBe(true);
   });
+});
+
+test('an app link names the host that asked, not one that loads afterwards', async () => {
+  const app = await launchWithTwoTabs();
+  app.emitEvent(APP_URL_REQUEST);
+
+  app.engine.emitLoad(app.getActiveTabId(), THIRD_URL);
+
+  expect(app.appLinks.getState().request.host).toBe('site0.example');
+});
+
+test('a window that cannot be shown is reported', async () => {
+  const app = await launchWithTwoTabs();
+
+  app.emitEvent({ type: 'newWindowRequested', url: 'about:blank' });
+
+  expect(app.getToast().isError).toBe(true);
+});
+
+describe('a download that a page starts', () => {
+  function offerDownload(app) {
+    app.services.downloader.emit({
+      type: 'responseReceived',
+      transferId: 'transfer',
+      initiatingTabId: app.getActiveTabId(),
+      url: `${THIRD_URL}report.pdf`,
+      suggestedFileName: 'report.pdf',
+      mimeType: 'application/pdf',
+      bytesTotal: 4,
+      statusCode: 200,
+    });
+  }
+
+  test('is cancelled when the user leaves its tab', async () => {
+    const app = await launchWithTwoTabs();
+    offerDownload(app);
+
+    app.tabs.getState().selectTab(app.backgroundTabId);
+
+    expect([app.downloads.getState().offer, app.services.downloader.cancelledTransferIds]).toEqual([
+      null,
+      ['transfer'],
+    ]);
+  });
+
+  test('returns to the opener when a new window held only that download', async () => {
+    const app = await launchWithTwoTabs();
+    app.emitEvent({ type: 'newWindowRequested', url: `${THIRD_URL}report.pdf` });
+    app.emitEvent({ type: 'started' });
+    app.emitEvent({ type: 'finished' });
+    offerDownload(app);
+
+    app.downloads.getState().acceptOffer();
+
+    expect([app.getTabUrls(), app.getActiveTab().url]).toEqual([
+      [FIRST_URL, SECOND_URL],
+      FIRST_URL,
+    ]);
+  });
+});
+
+test('an open blob: file is downloaded through its tab', async () => {
+  const app = await launchWithTwoTabs();
+  const request = { url: `blob:${FIRST_URL}3f2a`, tabId: app.getActiveTabId() };
+
+  app.downloads.getState().startDownload(request);
+
+  expect(app.services.downloader.requests).toMatchObject([request]);
+});
+
+test('a page that forges long presses cannot reopen the link menu', async () => {
+  const app = await launchWithTwoTabs();
+  const data = JSON.stringify({ type: 'linkLongPressed', url: THIRD_URL, text: '' });
+  app.emitEvent({ type: 'messagePosted', data });
+  app.emitEvent({ type: 'messagePosted', data });
+  app.linkMenu.getState().dismissLinkMenu();
+
+  app.emitEvent({ type: 'messagePosted', data });
+
+  expect(app.linkMenu.getState().link).toBeNull();
 });

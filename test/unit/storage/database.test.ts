@@ -1,8 +1,10 @@
+import { createStores } from 'src/store/createStores';
 import {
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   hasNewerFormat,
 } from 'src/store/persistence/formatVersion';
+import { createFakeServices } from 'test/fakes/createFakeServices';
 import { createUrls, launchStores } from 'test/support/launchStores';
 
 const [FIRST_URL, SECOND_URL, THIRD_URL] = createUrls(3);
@@ -61,4 +63,12 @@ test.each([
   storage.openStorage('browser').set(FORMAT_VERSION_KEY, String(version));
 
   expect(hasNewerFormat(storage.openStorage)).toBe(isNewer);
+});
+
+test('creating the stores opens only the browser area', () => {
+  const services = createFakeServices();
+
+  createStores(services).favicons.getState().getFavicon('news.example');
+
+  expect([...services.storage.valuesByArea.keys()]).toEqual(['browser']);
 });

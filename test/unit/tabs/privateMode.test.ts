@@ -105,3 +105,13 @@ test('a new window from a private tab is private', async () => {
 
   expect(app.getActiveTab().isPrivate).toBe(true);
 });
+
+test('closing the last private page discards the data store although a blank private tab remains', async () => {
+  const app = await launchWithPrivatePage();
+  const pageTabId = app.getActiveTabId();
+  app.tabs.getState().openBlankTab();
+
+  app.tabs.getState().closeTab(pageTabId);
+
+  expect(app.engine.getCalls('resetPrivateDataStore')).toHaveLength(1);
+});

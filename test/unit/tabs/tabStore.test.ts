@@ -158,3 +158,13 @@ test('clearing history removes the tabs closed in that range', async () => {
 
   expect(app.tabs.getState().closedTabs.map(tab => tab.url)).toEqual([FIRST_URL]);
 });
+
+test('Close all stacks the last 20 of more tabs', async () => {
+  const app = await launchStores();
+  const urls = createUrls(25);
+  app.openTabs(...urls);
+
+  app.tabs.getState().closeAllTabs();
+
+  expect(app.tabs.getState().closedTabs.map(tab => tab.url)).toEqual(urls.slice(5));
+});

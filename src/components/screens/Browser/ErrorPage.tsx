@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,11 +9,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { MessagePage } from 'src/components/common/MessagePage';
 import { PillButton } from 'src/components/common/PillButton';
+import { RetryButton } from 'src/components/screens/Browser/RetryButton';
 import { getHost } from 'src/domain/address/parseUrl';
 import { truncateHost } from 'src/domain/address/truncateHost';
 import type { LoadFailure, LoadFailureReason } from 'src/domain/pages/loadFailure';
 import { useStores } from 'src/hooks/appContext';
-import { useActivePageState } from 'src/hooks/useActivePage';
 
 interface FailureText {
   icon: LucideIcon;
@@ -63,7 +62,6 @@ const FAILURE_TEXTS: Record<LoadFailureReason, FailureText> = {
 
 export function ErrorPage({ failure }: { failure: LoadFailure }): ReactElement {
   const { pageController } = useStores();
-  const isRetrying = useActivePageState(page => page.phase !== 'idle');
   const { url, reason, httpUrl } = failure;
   const { icon, title, getMessage } = FAILURE_TEXTS[reason];
   return (
@@ -73,12 +71,7 @@ export function ErrorPage({ failure }: { failure: LoadFailure }): ReactElement {
       title={title}
       message={getMessage(truncateHost(getHost(url)) || 'this page')}
     >
-      <PillButton
-        title="Retry"
-        icon={RotateCw}
-        isBusy={isRetrying}
-        onPress={pageController.reload}
-      />
+      <RetryButton />
       {httpUrl !== null && (
         <PillButton
           title="Try http (not secure)"

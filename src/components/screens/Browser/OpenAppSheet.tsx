@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from 'src/components/common/AppText';
 import { Card } from 'src/components/common/Card';
 import { ConfirmationSheet } from 'src/components/common/ConfirmationSheet';
-import { StyleSheet } from 'react-native';
 import { truncateHost } from 'src/domain/address/truncateHost';
 import { useStores } from 'src/hooks/appContext';
-import { useActivePage } from 'src/hooks/useActivePage';
 import { useScreenRemoval } from 'src/hooks/useScreenRemoval';
 import type { ScreenProps } from 'src/routes/routeTypes';
 import { SPACING } from 'src/theme/metrics';
 
 export function OpenAppSheet({ navigation, route }: ScreenProps<'OpenApp'>): ReactElement {
   const { acceptRequest, declineRequest } = useStores().appLinks.getState();
-  const { host } = useActivePage();
+  const { url, host } = route.params;
   useScreenRemoval(declineRequest);
   return (
     <ConfirmationSheet
@@ -26,7 +25,7 @@ export function OpenAppSheet({ navigation, route }: ScreenProps<'OpenApp'>): Rea
     >
       <Card style={styles.link}>
         <AppText variant="rowTitle" numberOfLines={2}>
-          {route.params.url}
+          {url}
         </AppText>
       </Card>
     </ConfirmationSheet>

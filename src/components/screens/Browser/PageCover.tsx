@@ -15,12 +15,11 @@ export function PageCover(): ReactElement | null {
   const isBlank = useStore(tabs, state => isBlankTab(getActiveTab(state)));
   const isWaitingForRules = useStore(blocking, state => state.isRebuilding && !state.isReady);
   const failure = useActivePageState(page => page.failure);
-  const hasPage = useActivePageState(page => page.request !== null || page.committedUrl !== null);
 
   if (failure) {
     return <FailurePage failure={failure} />;
   }
-  if (isBlank && !hasPage) {
+  if (isBlank) {
     return <StartPage />;
   }
   if (isWaitingForRules) {

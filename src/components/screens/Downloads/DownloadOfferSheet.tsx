@@ -1,5 +1,5 @@
 import FileDown from 'lucide-react-native/icons/file-down';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ActionRow } from 'src/components/common/ActionRow';
 import { Card } from 'src/components/common/Card';
 import { ConfirmationSheet } from 'src/components/common/ConfirmationSheet';
@@ -8,14 +8,21 @@ import { formatByteCount } from 'src/domain/downloads/formatByteCount';
 import { useStores } from 'src/hooks/appContext';
 import { useScreenRemoval } from 'src/hooks/useScreenRemoval';
 import type { ScreenProps } from 'src/routes/routeTypes';
+import { useStore } from 'zustand';
 
 export function DownloadOfferSheet({
   navigation,
   route,
 }: ScreenProps<'DownloadOffer'>): ReactElement {
-  const { fileName, host, bytesTotal } = route.params;
-  const { acceptOffer, declineOffer } = useStores().downloads.getState();
+  const { transferId, fileName, host, bytesTotal } = route.params;
+  const { offer, acceptOffer, declineOffer } = useStore(useStores().downloads);
+  const isWithdrawn = offer?.transferId !== transferId;
   useScreenRemoval(declineOffer);
+  useEffect(() => {
+    if (isWithdrawn && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [isWithdrawn, navigation]);
   return (
     <ConfirmationSheet
       title="Download this file?"

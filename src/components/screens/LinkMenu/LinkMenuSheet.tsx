@@ -12,6 +12,7 @@ import { getHost, removeCredentials } from 'src/domain/address/parseUrl';
 import { isFileUrl } from 'src/domain/downloads/isFileUrl';
 import { useStores } from 'src/hooks/appContext';
 import { useCloseAfter } from 'src/hooks/useCloseAfter';
+import { useScreenRemoval } from 'src/hooks/useScreenRemoval';
 import { useSetting } from 'src/hooks/useSetting';
 import { useStartDownload } from 'src/hooks/useStartDownload';
 import { useUrlActions } from 'src/hooks/useUrlActions';
@@ -19,11 +20,12 @@ import type { ScreenProps } from 'src/routes/routeTypes';
 
 export function LinkMenuSheet({ navigation, route }: ScreenProps<'LinkMenu'>): ReactElement {
   const { tabId, url, text } = route.params;
-  const { pageController } = useStores();
+  const { linkMenu, pageController } = useStores();
   const { copyUrl, shareUrl } = useUrlActions();
   const { closeAfter } = useCloseAfter();
   const startDownload = useStartDownload();
   const isPrivateMode = useSetting('privateMode');
+  useScreenRemoval(linkMenu.getState().dismissLinkMenu);
 
   function openInNewTab(isPrivate: boolean): void {
     pageController.openUrlInNewTab(url, { isPrivate });

@@ -32,7 +32,7 @@ const TOPICS = [
   {
     icon: Radio,
     title: 'What leaves the phone',
-    text: 'Pollex contacts the sites you open, for pages, icons and downloads; iCloud, if sync is on; and our server, for ad-blocking rules, at most once a day or when you ask. That request is the same from every phone, and the server keeps no log of addresses. Nothing you type is sent until you tap Go.',
+    text: 'Pollex contacts the sites you open and wherever they keep their icons and files; iCloud, if sync is on; and our server, for ad-blocking rules, at most once a day or when you ask. That request is the same from every phone, and the server keeps no log of addresses. Nothing you type is sent until you tap Go.',
   },
   {
     icon: VenetianMask,
