@@ -7,7 +7,7 @@ import { PrivacyOverlay } from 'src/components/screens/PrivacyOverlay/PrivacyOve
 import { ServicesContext, StoresContext, TextScaleContext } from 'src/hooks/appContext';
 import { useAppLifecycle } from 'src/hooks/useAppLifecycle';
 import { useToastLifetime } from 'src/hooks/useToastLifetime';
-import { Routes } from 'src/routes/Routes';
+import { RootNavigator } from 'src/routes/RootNavigator';
 import type { Services } from 'src/services/services';
 import { createStores, type Stores } from 'src/store/createStores';
 import { hasNewerFormat } from 'src/store/persistence/formatVersion';
@@ -25,7 +25,7 @@ function BrowserApp({ stores }: { stores: Stores }): ReactElement {
     <StoresContext value={stores}>
       <ThemeContext value={theme}>
         <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-        <Routes />
+        <RootNavigator />
         <PrivacyOverlay />
       </ThemeContext>
     </StoresContext>

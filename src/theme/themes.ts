@@ -1,4 +1,4 @@
-const lightColors = {
+const LIGHT_COLORS = {
   background: '#F4F5F7',
   glow: '#E3EBFD',
   surface: '#FFFFFF',
@@ -32,7 +32,7 @@ const lightColors = {
   toastErrorText: '#FCA5A5',
 };
 
-export type ColorName = keyof typeof lightColors;
+export type ColorName = keyof typeof LIGHT_COLORS;
 
 export interface Theme {
   isDark: boolean;
@@ -42,7 +42,7 @@ export interface Theme {
 
 export const LIGHT_THEME: Theme = {
   isDark: false,
-  colors: lightColors,
+  colors: LIGHT_COLORS,
   shadows: {
     card: '0 1px 4px rgba(17, 24, 39, 0.05)',
     floating: '0 4px 16px rgba(17, 24, 39, 0.18)',
@@ -53,7 +53,7 @@ export const LIGHT_THEME: Theme = {
 export const DARK_THEME: Theme = {
   isDark: true,
   colors: {
-    ...lightColors,
+    ...LIGHT_COLORS,
     background: '#0A0E1A',
     glow: '#172A52',
     surface: '#151C2C',

@@ -6,7 +6,7 @@ export const FONTS = {
 };
 
 /** Like the system's text styles, large variants grow less than small ones. */
-const TEXT_VARIANTS = {
+const TYPE_STYLES = {
   screenTitle: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 40, maxScale: 1.3 },
   heading: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 28, maxScale: 1.6 },
   rowTitle: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 22, maxScale: 2 },
@@ -18,7 +18,7 @@ const TEXT_VARIANTS = {
   barLabel: { fontFamily: FONTS.regular, fontSize: 11, lineHeight: 14, maxScale: 1.25 },
 };
 
-export type TextVariant = keyof typeof TEXT_VARIANTS;
+export type TypeStyleName = keyof typeof TYPE_STYLES;
 
 export interface TextMetrics {
   fontFamily: string;
@@ -26,8 +26,8 @@ export interface TextMetrics {
   lineHeight: number;
 }
 
-export function getTextMetrics(variant: TextVariant, textScale: number): TextMetrics {
-  const { fontFamily, fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
+export function getTextMetrics(variant: TypeStyleName, textScale: number): TextMetrics {
+  const { fontFamily, fontSize, lineHeight, maxScale } = TYPE_STYLES[variant];
   const scale = Math.min(textScale, maxScale);
   return { fontFamily, fontSize: fontSize * scale, lineHeight: Math.ceil(lineHeight * scale) };
 }

@@ -1,11 +1,11 @@
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { HostCaption } from 'src/components/common/HostCaption';
 import { Icon } from 'src/components/common/Icon';
 import { Row, type RowPosition, type RowProps } from 'src/components/common/Row';
 import { SiteIcon } from 'src/components/common/SiteIcon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import type { Bookmark } from 'src/domain/bookmarks/bookmark';
 import { formatDay } from 'src/domain/formatDate';
 import { useStores } from 'src/hooks/appContext';
@@ -44,9 +44,9 @@ export function BookmarkRow({ bookmark, ...rowProps }: BookmarkRowProps): ReactE
           {offlineText && (
             <View style={styles.offlineLine}>
               <Icon icon={CircleArrowDown} color="successText" size={12} />
-              <AppText variant="caption" color="successText" style={styles.offlineText}>
+              <ThemedText variant="caption" color="successText" style={styles.offlineText}>
                 {offlineText}
-              </AppText>
+              </ThemedText>
             </View>
           )}
         </>

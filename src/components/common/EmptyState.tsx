@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { IconTile, type TileTone } from 'src/components/common/IconTile';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { SPACING } from 'src/theme/metrics';
 import { useTheme } from 'src/theme/themeContext';
@@ -29,12 +29,12 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       {height >= MIN_HEIGHT_FOR_ICON && <IconTile icon={icon} tone={tone} size={64} />}
-      <AppText role="heading" variant="heading" align="center" style={styles.title}>
+      <ThemedText role="heading" variant="heading" align="center" style={styles.title}>
         {title}
-      </AppText>
-      <AppText color="secondaryText" align="center" style={styles.message}>
+      </ThemedText>
+      <ThemedText color="secondaryText" align="center" style={styles.message}>
         {message}
-      </AppText>
+      </ThemedText>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -55,9 +55,9 @@ export function LoadingState({ message }: { message: string }): ReactElement {
   return (
     <View style={styles.container}>
       <ActivityIndicator aria-hidden color={colors.accentText} />
-      <AppText color="secondaryText" align="center" style={styles.title}>
+      <ThemedText color="secondaryText" align="center" style={styles.title}>
         {message}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { HostText } from 'src/components/common/HostText';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useIsLargeText } from 'src/hooks/useTextScale';
 import type { ColorName } from 'src/theme/themes';
 
@@ -24,9 +24,9 @@ export function HostCaption({
     <View style={isStacked ? styles.stacked : styles.inline}>
       <HostText host={host} variant="caption" color={color} renderText={renderHost} />
       {details.length > 0 && (
-        <AppText variant="caption" color={color} style={styles.details}>
+        <ThemedText variant="caption" color={color} style={styles.details}>
           {(isStacked ? details : ['', ...details]).join(' · ')}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

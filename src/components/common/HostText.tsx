@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, type AppTextProps } from 'src/components/common/AppText';
+import { ThemedText, type ThemedTextProps } from 'src/components/common/ThemedText';
 import { truncateHost } from 'src/domain/address/truncateHost';
 
 /** Wider than any host, so that the frame clips the text at its start. */
 const UNCONSTRAINED_WIDTH = 10_000;
 
-interface HostTextProps extends Pick<AppTextProps, 'variant' | 'color' | 'maxScale'> {
+interface HostTextProps extends Pick<ThemedTextProps, 'variant' | 'color' | 'maxScale'> {
   host: string;
   renderText?: (text: string) => ReactNode;
 }
@@ -16,9 +16,9 @@ export function HostText({ host, renderText, ...textProps }: HostTextProps): Rea
   const text = truncateHost(host);
   return (
     <View style={styles.frame}>
-      <AppText {...textProps} numberOfLines={1} ellipsizeMode="head" style={styles.text}>
+      <ThemedText {...textProps} numberOfLines={1} ellipsizeMode="head" style={styles.text}>
         {renderText?.(text) ?? text}
-      </AppText>
+      </ThemedText>
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { HostCaption } from 'src/components/common/HostCaption';
 import { SiteIcon } from 'src/components/common/SiteIcon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { SPACING } from 'src/theme/metrics';
 
 interface PageHeaderProps {
@@ -16,9 +16,9 @@ export function PageHeader({ title, host }: PageHeaderProps): ReactElement {
     <View accessible style={styles.header}>
       <SiteIcon host={host} />
       <View style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={1}>
+        <ThemedText variant="rowTitle" numberOfLines={1}>
           {title}
-        </AppText>
+        </ThemedText>
         <HostCaption host={host} />
       </View>
     </View>

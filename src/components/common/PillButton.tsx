@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppPressable } from 'src/components/common/AppPressable';
-import { AppText } from 'src/components/common/AppText';
 import { Icon } from 'src/components/common/Icon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { MIN_TARGET_SIZE, RADII, SPACING } from 'src/theme/metrics';
 import { useTheme } from 'src/theme/themeContext';
 import type { ColorName } from 'src/theme/themes';
@@ -42,9 +42,9 @@ export function PillButton(props: PillButtonProps): ReactElement {
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
       {icon && !isBusy && <Icon icon={icon} color={text} size={18} />}
-      <AppText variant="button" color={text} align="center" style={styles.title}>
+      <ThemedText variant="button" color={text} align="center" style={styles.title}>
         {title}
-      </AppText>
+      </ThemedText>
     </AppPressable>
   );
 }

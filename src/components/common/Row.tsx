@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type AccessibilityProps, type TextProps } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { SwipeToRemove, type RemoveAction } from 'src/components/common/SwipeToRemove';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useIsLargeText } from 'src/hooks/useTextScale';
 import { MIN_ROW_HEIGHT, RADII, SPACING, TILE_SIZE } from 'src/theme/metrics';
@@ -70,18 +70,18 @@ export function Row(props: RowProps): ReactElement {
       >
         {hasLeading && props.leading}
         <View style={styles.text}>
-          <AppText
+          <ThemedText
             variant="rowTitle"
             color={props.titleColor}
             ellipsizeMode={props.ellipsizeMode}
             numberOfLines={props.isTitleTruncated ? titleLineCount : undefined}
           >
             {props.title}
-          </AppText>
+          </ThemedText>
           {typeof subtitle === 'string' ? (
-            <AppText variant="caption" color="captionText">
+            <ThemedText variant="caption" color="captionText">
               {subtitle}
-            </AppText>
+            </ThemedText>
           ) : (
             subtitle
           )}

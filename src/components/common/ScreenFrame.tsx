@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { AppText } from 'src/components/common/AppText';
 import { FadeInView } from 'src/components/common/FadeInView';
 import { GlowBackground } from 'src/components/common/GlowBackground';
 import { KeyboardLayout } from 'src/components/common/KeyboardLayout';
 import { PillButton } from 'src/components/common/PillButton';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { ToastView } from 'src/components/common/ToastView';
 import { Toolbar } from 'src/components/common/Toolbar';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
@@ -43,13 +43,13 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
 
   const titleArea = (
     <View style={[styles.titleArea, { minHeight, paddingTop: topInset + SPACING.md }]}>
-      <AppText role="heading" variant="screenTitle" align="center">
+      <ThemedText role="heading" variant="screenTitle" align="center">
         {title}
-      </AppText>
+      </ThemedText>
       {subtitle && (
-        <AppText color="secondaryText" align="center">
+        <ThemedText color="secondaryText" align="center">
           {subtitle}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );
@@ -71,14 +71,14 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
         })}
         {isCollapsed && (
           <FadeInView aria-hidden style={[styles.compactTitle, { paddingTop: topInset }]}>
-            <AppText
+            <ThemedText
               variant="heading"
               maxScale={0.85}
               align="center"
               style={styles.compactTitleText}
             >
               {title}
-            </AppText>
+            </ThemedText>
           </FadeInView>
         )}
         <View style={styles.toastArea}>

@@ -2,8 +2,8 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from 'src/components/common/IconButton';
-import { TextField } from 'src/components/common/TextField';
+import { PillInput } from 'src/components/common/PillInput';
+import { RoundButton } from 'src/components/common/RoundButton';
 
 interface SearchFieldProps {
   label: string;
@@ -13,7 +13,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, query, onChange }: SearchFieldProps): ReactElement {
   return (
-    <TextField
+    <PillInput
       label={label}
       icon={Search}
       placeholder="Search"
@@ -21,7 +21,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
       value={query}
       onChangeText={onChange}
       trailing={
-        query !== '' && <IconButton icon={X} label="Clear search" onPress={() => onChange('')} />
+        query !== '' && <RoundButton icon={X} label="Clear search" onPress={() => onChange('')} />
       }
       style={styles.field}
     />

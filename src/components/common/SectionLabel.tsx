@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { SECTION_LABEL_HEIGHT, SPACING } from 'src/theme/metrics';
 
 interface SectionLabelProps {
@@ -13,9 +13,9 @@ export function SectionLabel({ title, leading, accessory }: SectionLabelProps): 
   return (
     <View style={styles.row}>
       {leading}
-      <AppText role="heading" variant="sectionLabel" color="captionText" style={styles.title}>
+      <ThemedText role="heading" variant="sectionLabel" color="captionText" style={styles.title}>
         {title}
-      </AppText>
+      </ThemedText>
       {accessory}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppPressable } from 'src/components/common/AppPressable';
-import { AppText } from 'src/components/common/AppText';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { MIN_TARGET_SIZE, RADII, SPACING } from 'src/theme/metrics';
 import { createStylesHook } from 'src/theme/themeContext';
 
@@ -29,14 +29,14 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <AppText
+              <ThemedText
                 variant="label"
                 color={isSelected ? 'primaryText' : 'secondaryText'}
                 maxScale={1.6}
                 numberOfLines={1}
               >
                 {title}
-              </AppText>
+              </ThemedText>
             </View>
           </AppPressable>
         );

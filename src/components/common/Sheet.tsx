@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { SheetFrame } from 'src/components/common/SheetFrame';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { SPACING } from 'src/theme/metrics';
 
@@ -56,10 +56,10 @@ export function Sheet({
       >
         {header ?? (
           <View style={styles.heading}>
-            <AppText role="heading" variant="heading">
+            <ThemedText role="heading" variant="heading">
               {title}
-            </AppText>
-            {message && <AppText color="secondaryText">{message}</AppText>}
+            </ThemedText>
+            {message && <ThemedText color="secondaryText">{message}</ThemedText>}
           </View>
         )}
         {children}

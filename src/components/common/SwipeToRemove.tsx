@@ -1,7 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { AppText } from 'src/components/common/AppText';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { createStylesHook } from 'src/theme/themeContext';
 
 const ACTION_WIDTH = 96;
@@ -33,9 +33,9 @@ function ActionLabel({
   const visibilityStyle = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
   return (
     <Animated.View aria-hidden style={[styles.action, visibilityStyle]}>
-      <AppText variant="button" color="onFillText" maxScale={1.4}>
+      <ThemedText variant="button" color="onFillText" maxScale={1.4}>
         {title}
-      </AppText>
+      </ThemedText>
     </Animated.View>
   );
 }

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { AppPressable } from 'src/components/common/AppPressable';
-import { AppText } from 'src/components/common/AppText';
 import { FadeInView } from 'src/components/common/FadeInView';
 import { Icon } from 'src/components/common/Icon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useStores } from 'src/hooks/appContext';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useHandDirection } from 'src/hooks/useSetting';
@@ -29,9 +29,9 @@ export function ToastView(): ReactElement | null {
       style={[styles.toast, { marginHorizontal }, action ? { flexDirection } : styles.passive]}
     >
       {isError && <Icon icon={CircleAlert} color="toastErrorText" size={18} />}
-      <AppText variant="label" color="toastText" maxScale={1.6} style={styles.message}>
+      <ThemedText variant="label" color="toastText" maxScale={1.6} style={styles.message}>
         {message}
-      </AppText>
+      </ThemedText>
       {action && (
         <AppPressable
           label={action.label}
@@ -41,9 +41,9 @@ export function ToastView(): ReactElement | null {
           }}
           style={styles.action}
         >
-          <AppText variant="button" color="toastActionText" maxScale={1.6}>
+          <ThemedText variant="button" color="toastActionText" maxScale={1.6}>
             {action.label}
-          </AppText>
+          </ThemedText>
         </AppPressable>
       )}
     </FadeInView>

@@ -1,8 +1,8 @@
 import { matchesAnyUrl } from 'src/domain/blocking/createUrlFilters';
 import {
   encodeNetworkRule,
-  TOP_FRAME_EXCEPTION,
   NON_CANONICAL_HOST_BLOCKS,
+  TOP_FRAME_EXCEPTION,
 } from 'src/domain/blocking/encodeWebKitRule';
 import { splitIntoLists, type CompiledRules, type ForEach } from 'src/domain/blocking/ruleList';
 import { networkRuleSchema, type NetworkRule } from 'src/domain/blocking/ruleSchemas';

@@ -10,7 +10,7 @@ export const syncStateSchema = z.object({
   offReason: z.enum(['accountChanged', 'cloudDataDeleted']).nullable(),
   /** Null from when the user turns sync on until it first reaches the cloud. */
   accountId: z.string().nullable(),
-  /** The zone that the ledger and `changeToken` describe. Null if the device has never synced. */
+  /** The zone that the zone index and `changeToken` describe. Null if the device has never synced. */
   zoneId: z.string().nullable(),
   changeToken: z.string().nullable(),
 });

@@ -14,7 +14,7 @@ type RequestType = 'getFaviconUrl' | 'checkArticle' | 'extractArticle';
 interface PendingRequest {
   tabId: string;
   type: RequestType;
-  settle(answer: PageMessage | null): void;
+  resolveRequest(answer: PageMessage | null): void;
 }
 
 export interface PageChannel {
@@ -42,7 +42,7 @@ export function createPageChannel(pageEngine: PageEngine): PageChannel {
     }
     const request = 'requestId' in message ? pendingRequests.get(message.requestId) : undefined;
     if (request?.tabId === tabId) {
-      request.settle(message);
+      request.resolveRequest(message);
     } else {
       messages.emit({ tabId, message });
     }
@@ -58,7 +58,7 @@ export function createPageChannel(pageEngine: PageEngine): PageChannel {
     if (event.type === 'messagePosted') {
       receiveMessage(event.tabId, event.data);
     } else if (event.type === 'committed' || event.type === 'processTerminated') {
-      getTabRequests(event.tabId).forEach(request => request.settle(null));
+      getTabRequests(event.tabId).forEach(request => request.resolveRequest(null));
     }
   });
 
@@ -69,13 +69,13 @@ export function createPageChannel(pageEngine: PageEngine): PageChannel {
     requestAnswer: (tabId, type) =>
       new Promise(resolve => {
         const requestId = createUuid();
-        const timerId = setTimeout(() => settle(null), ANSWER_TIMEOUT_MS);
-        function settle(answer: PageMessage | null): void {
+        const timerId = setTimeout(() => resolveRequest(null), ANSWER_TIMEOUT_MS);
+        function resolveRequest(answer: PageMessage | null): void {
           clearTimeout(timerId);
           pendingRequests.delete(requestId);
           resolve(answer);
         }
-        pendingRequests.set(requestId, { tabId, type, settle });
+        pendingRequests.set(requestId, { tabId, type, resolveRequest });
         sendCommand(tabId, { type, requestId });
       }),
   };

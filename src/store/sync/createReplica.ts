@@ -9,7 +9,7 @@ import { isNewerVersion, type SyncRecord } from 'src/domain/sync/syncRecord';
 import { createVersion, isTombstoneExpired, type SyncedRecord } from 'src/domain/syncedRecord';
 import type { Clock } from 'src/services/system';
 import { forEachInSlices } from 'src/store/forEachInSlices';
-import type { Ledger } from 'src/store/sync/createLedger';
+import type { ZoneIndex } from 'src/store/sync/createZoneIndex';
 import type { RecordSource } from 'src/store/sync/recordSource';
 
 /** This device's records and the rules that merge the cloud's into them. It makes no request. */
@@ -18,7 +18,7 @@ export interface Replica {
   readonly queuedIds: ReadonlySet<string>;
   loadRecords(): Promise<void>;
   /** Queues pending deletions. Returns true when an acknowledged record is lost locally. */
-  scanLedger(): Promise<boolean>;
+  scanZoneIndex(): Promise<boolean>;
   /** Queues unacknowledged versions, and purges expired history and acknowledged tombstones. */
   scanRecords(): Promise<void>;
   applyRemoteRecords(records: SyncRecord[]): Promise<void>;
@@ -34,19 +34,24 @@ export interface Replica {
 
 interface ReplicaOptions {
   sources: RecordSource[];
-  ledger: Ledger;
+  zoneIndex: ZoneIndex;
   clock: Clock;
   onLocalChange(): void;
 }
 
-export function createReplica({ sources, ledger, clock, onLocalChange }: ReplicaOptions): Replica {
+export function createReplica({
+  sources,
+  zoneIndex,
+  clock,
+  onLocalChange,
+}: ReplicaOptions): Replica {
   const queuedIds = new Set<string>();
 
   for (const source of sources) {
     source.subscribeToLocalChanges(({ type, record }) => {
       const recordId = createRecordId(source.type, record.id);
-      if (type === 'removal' && ledger.read(recordId) !== undefined) {
-        ledger.write(recordId, 'obsolete');
+      if (type === 'removal' && zoneIndex.read(recordId) !== undefined) {
+        zoneIndex.write(recordId, 'obsolete');
       }
       queuedIds.add(recordId);
       onLocalChange();
@@ -64,8 +69,8 @@ export function createReplica({ sources, ledger, clock, onLocalChange }: Replica
     const record = findLocalRecord(cloudRecord.id)?.record;
     const isCurrent = record && !isNewerVersion(createVersion(record), cloudRecord);
     const entry = isCurrent && { updatedAt: record.updatedAt, deleted: record.deleted };
-    if (!ledger.write(cloudRecord.id, entry || (record ? 'outdated' : 'obsolete'))) {
-      throw new Error(`recordId=${cloudRecord.id}: the ledger write failed`);
+    if (!zoneIndex.write(cloudRecord.id, entry || (record ? 'outdated' : 'obsolete'))) {
+      throw new Error(`recordId=${cloudRecord.id}: the zoneIndex write failed`);
     }
     if (isCurrent) {
       queuedIds.delete(cloudRecord.id);
@@ -75,7 +80,7 @@ export function createReplica({ sources, ledger, clock, onLocalChange }: Replica
   }
 
   function forgetRecord(recordId: string): void {
-    ledger.remove(recordId);
+    zoneIndex.remove(recordId);
     queuedIds.add(recordId);
   }
 
@@ -102,7 +107,7 @@ export function createReplica({ sources, ledger, clock, onLocalChange }: Replica
     const expiredTombstones: SyncedRecord[] = [];
     await forEachInSlices(source.getRecords(), record => {
       const recordId = createRecordId(source.type, record.id);
-      if (!ledger.isAcknowledged(recordId, record)) {
+      if (!zoneIndex.isAcknowledged(recordId, record)) {
         queuedIds.add(recordId);
       } else if (record.deleted && isTombstoneExpired(record, clock.getTime())) {
         expiredTombstones.push(record);
@@ -121,14 +126,14 @@ export function createReplica({ sources, ledger, clock, onLocalChange }: Replica
       }
     },
 
-    async scanLedger() {
+    async scanZoneIndex() {
       let hasLostRecords = false;
-      await forEachInSlices(ledger.readIds(), recordId => {
+      await forEachInSlices(zoneIndex.readIds(), recordId => {
         if (findLocalRecord(recordId)) {
           return;
         }
         queuedIds.add(recordId);
-        hasLostRecords ||= ledger.read(recordId) !== 'obsolete';
+        hasLostRecords ||= zoneIndex.read(recordId) !== 'obsolete';
       });
       return hasLostRecords;
     },
@@ -171,9 +176,9 @@ export function createReplica({ sources, ledger, clock, onLocalChange }: Replica
       const obsoleteIds: string[] = [];
       await forEachInSlices(queuedIds, recordId => {
         const local = findLocalRecord(recordId);
-        if (local && !ledger.isAcknowledged(recordId, local.record)) {
+        if (local && !zoneIndex.isAcknowledged(recordId, local.record)) {
           pendingIds.push(recordId);
-        } else if (!local && ledger.read(recordId) === 'obsolete') {
+        } else if (!local && zoneIndex.read(recordId) === 'obsolete') {
           obsoleteIds.push(recordId);
         } else {
           queuedIds.delete(recordId);
@@ -188,7 +193,7 @@ export function createReplica({ sources, ledger, clock, onLocalChange }: Replica
     },
 
     acknowledgeDeletion(recordId) {
-      ledger.remove(recordId);
+      zoneIndex.remove(recordId);
       if (!findLocalRecord(recordId)) {
         queuedIds.delete(recordId);
       }

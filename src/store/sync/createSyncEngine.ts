@@ -7,9 +7,9 @@ import {
   createHistoryClearSource,
   createHistoryEntrySource,
 } from 'src/store/sync/createHistorySources';
-import { createLedger } from 'src/store/sync/createLedger';
 import { createReplica } from 'src/store/sync/createReplica';
 import { createTabSource } from 'src/store/sync/createTabSource';
+import { createZoneIndex } from 'src/store/sync/createZoneIndex';
 import { openZone } from 'src/store/sync/openZone';
 import { pullChanges } from 'src/store/sync/pullChanges';
 import { pushChanges } from 'src/store/sync/pushChanges';
@@ -44,7 +44,7 @@ export function createSyncEngine(
   const { clock, syncStore } = context.services;
   const { entryCollection, subscribeToClears } = history.getState();
   const hasSynced = () => getState().zoneId !== null;
-  const ledger = createLedger(database);
+  const zoneIndex = createZoneIndex(database);
   const sources = [
     // First, so that entries in the same page are checked against a new clear.
     createHistoryClearSource(history),
@@ -52,7 +52,7 @@ export function createSyncEngine(
     createBookmarkSource(bookmarks),
     createTabSource(context, tabs, hasSynced),
   ];
-  const replica = createReplica({ sources, ledger, clock, onLocalChange });
+  const replica = createReplica({ sources, zoneIndex, clock, onLocalChange });
   let lastScan: { time: number; zoneId: string | null } | null = null;
 
   /** The area holds the times of cleared visits, and may hold a former address of a tab. */
@@ -79,13 +79,13 @@ export function createSyncEngine(
         }
         return syncStore;
       }
-      const session = { getCloud, clock, ledger, replica, getState, saveState };
+      const session = { getCloud, clock, zoneIndex, replica, getState, saveState };
       await replica.loadRecords();
       await openZone(session);
       const scan = { time: clock.getTime(), zoneId: getState().zoneId };
       const isScanDue =
         lastScan?.zoneId !== scan.zoneId || Math.abs(scan.time - lastScan.time) > SCAN_INTERVAL_MS;
-      const hasLostRecords = isScanDue && (await replica.scanLedger());
+      const hasLostRecords = isScanDue && (await replica.scanZoneIndex());
       await pullChanges(session, hasLostRecords);
       if (isScanDue) {
         await replica.scanRecords();

@@ -32,12 +32,12 @@ async function getOrCreateZoneId({ getCloud, getState }: SyncSession): Promise<s
 
 /** A zone other than the last one has acknowledged nothing, so it can erase nothing local. */
 export async function openZone(session: SyncSession): Promise<void> {
-  const { ledger, getState, saveState } = session;
+  const { zoneIndex, getState, saveState } = session;
   const accountId = await verifyAccount(session);
   const zoneId = await getOrCreateZoneId(session);
   const isSameZone = zoneId === getState().zoneId;
   if (!isSameZone) {
-    await ledger.removeAll();
+    await zoneIndex.removeAll();
   }
   const pullPosition = isSameZone ? {} : { changeToken: null, lastPulledAt: null };
   if (!saveState({ accountId, zoneId, ...pullPosition })) {

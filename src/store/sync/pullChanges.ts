@@ -47,9 +47,9 @@ async function pullSinceToken(session: SyncSession): Promise<boolean> {
  * saved last, so an interrupted reconciliation starts again.
  */
 async function reconcileZone(session: SyncSession): Promise<void> {
-  const { getCloud, getState, ledger, replica, saveState } = session;
+  const { getCloud, getState, zoneIndex, replica, saveState } = session;
   const missingIds = new Set<string>();
-  await forEachInSlices(ledger.readIds(), id => missingIds.add(id));
+  await forEachInSlices(zoneIndex.readIds(), id => missingIds.add(id));
   const changeToken = await pullPages(session, null, ({ records }) =>
     records.forEach(({ id }) => missingIds.delete(id)),
   );
@@ -62,12 +62,12 @@ async function reconcileZone(session: SyncSession): Promise<void> {
 }
 
 export async function pullChanges(session: SyncSession, hasLostRecords: boolean): Promise<void> {
-  const { clock, getState, ledger, saveState } = session;
+  const { clock, getState, zoneIndex, saveState } = session;
   const { changeToken, lastPulledAt } = getState();
   const startTime = clock.getTime();
   const isAfterLongAbsence = lastPulledAt !== null && isPastPurgeHorizon(lastPulledAt, startTime);
   // A pull without a token reports no deletions, which matters only for acknowledged records.
-  const canPullSinceToken = changeToken !== null || ledger.readIds().length === 0;
+  const canPullSinceToken = changeToken !== null || zoneIndex.readIds().length === 0;
   const isPulled = canPullSinceToken && (await pullSinceToken(session));
   if (!isPulled || isAfterLongAbsence || hasLostRecords) {
     await reconcileZone(session);

@@ -1,15 +1,15 @@
 import type { SyncState } from 'src/domain/sync/syncState';
 import type { SyncStore } from 'src/services/syncStore';
 import type { Clock } from 'src/services/system';
-import type { Ledger } from 'src/store/sync/createLedger';
 import type { Replica } from 'src/store/sync/createReplica';
+import type { ZoneIndex } from 'src/store/sync/createZoneIndex';
 
 /** What the steps of one sync share. */
 export interface SyncSession {
   /** Throws a SyncInterruption once sync is off, so that no further request starts. */
   getCloud(): SyncStore;
   clock: Clock;
-  ledger: Ledger;
+  zoneIndex: ZoneIndex;
   replica: Replica;
   getState(): SyncState;
   /** Returns false after a failed write. */

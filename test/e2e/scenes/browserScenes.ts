@@ -1,3 +1,4 @@
+import { parsePreviewOptions } from 'dev/previewOptions';
 import type { Scene, SceneTools } from 'test/e2e/scenes/scene';
 
 const SAMPLE = { data: 'sample' } as const;
@@ -177,6 +178,19 @@ export const BROWSER_SCENES: Scene[] = [
       await user.tapButton('Star');
     },
     readyText: 'Remove from favourites',
+  },
+  {
+    name: 'offline-copy',
+    options: SAMPLE,
+    async open({ page, openApp, touch, user }) {
+      await user.waitForPage('news.example');
+      await touch.longPress(user.getButton('Star'));
+      await user.openReadLater();
+      await page.getByText(/Available offline/).waitFor();
+      await openApp({ ...parsePreviewOptions(new URL(page.url()).search), offline: true });
+      await page.frameLocator('iframe[title="Reader"]').getByRole('note').waitFor();
+    },
+    readyText: 'Retry',
   },
   {
     name: 'reader',

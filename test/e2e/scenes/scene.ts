@@ -4,6 +4,7 @@ import type { Touchscreen } from 'test/e2e/support/createTouchscreen';
 import type { User } from 'test/e2e/support/createUser';
 
 export interface SceneTools {
+  openApp(options: Partial<PreviewOptions>): Promise<void>;
   page: Page;
   touch: Touchscreen;
   user: User;

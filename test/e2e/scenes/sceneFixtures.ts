@@ -16,7 +16,7 @@ export const test = baseTest.extend<SceneFixtures>({
   async openScene({ page, touch, user, webPage, openApp }, provide) {
     await provide(async ({ options: sceneOptions, open, readyText }, options) => {
       await openApp({ ...sceneOptions, ...options });
-      await open?.({ page, touch, user, webPage });
+      await open?.({ openApp, page, touch, user, webPage });
       await page
         .getByText(readyText, { exact: true })
         .or(page.getByLabel(readyText, { exact: true }))

@@ -3,11 +3,11 @@ import Globe from 'lucide-react-native/icons/globe';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { getSecurityIcon } from 'src/components/common/getSecurityIcon';
 import { HostText } from 'src/components/common/HostText';
-import { IconButton } from 'src/components/common/IconButton';
-import { MAX_FIELD_TEXT_SCALE, TextField } from 'src/components/common/TextField';
+import { MAX_FIELD_TEXT_SCALE, PillInput } from 'src/components/common/PillInput';
+import { RoundButton } from 'src/components/common/RoundButton';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { parseWebUrl } from 'src/domain/address/parseUrl';
 import type { ActivePage } from 'src/hooks/useActivePage';
 import { useUrlActions } from 'src/hooks/useUrlActions';
@@ -27,14 +27,14 @@ function AddressSummary({ url, host }: ActivePage): ReactElement {
   return (
     <>
       <HostText host={host} maxScale={MAX_FIELD_TEXT_SCALE} />
-      <AppText
+      <ThemedText
         color="captionText"
         maxScale={MAX_FIELD_TEXT_SCALE}
         numberOfLines={1}
         style={styles.path}
       >
         {path}
-      </AppText>
+      </ThemedText>
     </>
   );
 }
@@ -65,7 +65,7 @@ export function AddressField({
   }
 
   return (
-    <TextField
+    <PillInput
       autoFocus={autoFocus}
       onFocus={handleFocus}
       ref={inputRef}
@@ -81,9 +81,9 @@ export function AddressField({
       summary={isPageAddress && page.host !== '' && <AddressSummary {...page} />}
       trailing={
         isPageAddress ? (
-          <IconButton icon={Copy} label="Copy address" onPress={() => copyUrl(page.url)} />
+          <RoundButton icon={Copy} label="Copy address" onPress={() => copyUrl(page.url)} />
         ) : (
-          !!typedText && <IconButton icon={X} label="Clear address" onPress={clearAddress} />
+          !!typedText && <RoundButton icon={X} label="Clear address" onPress={clearAddress} />
         )
       }
     />

@@ -4,9 +4,9 @@ import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { AppText } from 'src/components/common/AppText';
-import { IconButton } from 'src/components/common/IconButton';
-import { TextField } from 'src/components/common/TextField';
+import { PillInput } from 'src/components/common/PillInput';
+import { RoundButton } from 'src/components/common/RoundButton';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useStores } from 'src/hooks/appContext';
 import { useAnnouncement } from 'src/hooks/useAnnouncement';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
@@ -47,7 +47,7 @@ export function FindField({
 
   return (
     <View style={[styles.row, { flexDirection }]}>
-      <TextField
+      <PillInput
         {...focusProps}
         label="Find in page"
         placeholder="Find in page"
@@ -58,7 +58,7 @@ export function FindField({
         onSubmitEditing={onSubmit}
         trailing={
           countText && (
-            <AppText
+            <ThemedText
               role="status"
               variant="caption"
               color="secondaryText"
@@ -66,21 +66,21 @@ export function FindField({
               style={styles.count}
             >
               {countText}
-            </AppText>
+            </ThemedText>
           )
         }
         style={styles.field}
       />
       {query !== '' && (
         <View style={styles.row}>
-          <IconButton
+          <RoundButton
             isFilled
             icon={ChevronUp}
             label="Previous match"
             isDisabled={!hasMatches}
             onPress={() => moveToMatch(-1)}
           />
-          <IconButton
+          <RoundButton
             isFilled
             icon={ChevronDown}
             label="Next match"

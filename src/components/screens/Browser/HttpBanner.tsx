@@ -2,10 +2,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { FadeInView } from 'src/components/common/FadeInView';
 import { Icon } from 'src/components/common/Icon';
-import { IconButton } from 'src/components/common/IconButton';
+import { RoundButton } from 'src/components/common/RoundButton';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { getConnectionSecurity } from 'src/domain/address/getConnectionSecurity';
 import { useStores } from 'src/hooks/appContext';
 import { useActivePageState } from 'src/hooks/useActivePage';
@@ -34,11 +34,11 @@ export function HttpBanner(): ReactElement | null {
     <FadeInView role="alert" style={[styles.banner, { flexDirection, marginHorizontal }]}>
       <View style={styles.warning}>
         <Icon icon={TriangleAlert} color="bannerText" size={18} />
-        <AppText variant="button" color="bannerText" maxScale={1.6} style={styles.text}>
+        <ThemedText variant="button" color="bannerText" maxScale={1.6} style={styles.text}>
           {WARNING}
-        </AppText>
+        </ThemedText>
       </View>
-      <IconButton
+      <RoundButton
         icon={X}
         label="Close warning"
         color="bannerText"

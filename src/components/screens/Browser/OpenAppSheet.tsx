@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { Card } from 'src/components/common/Card';
 import { ConfirmationSheet } from 'src/components/common/ConfirmationSheet';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { truncateHost } from 'src/domain/address/truncateHost';
 import { useStores } from 'src/hooks/appContext';
 import { useScreenRemoval } from 'src/hooks/useScreenRemoval';
@@ -24,9 +24,9 @@ export function OpenAppSheet({ navigation, route }: ScreenProps<'OpenApp'>): Rea
       }}
     >
       <Card style={styles.link}>
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <ThemedText variant="rowTitle" numberOfLines={2}>
           {url}
-        </AppText>
+        </ThemedText>
       </Card>
     </ConfirmationSheet>
   );

@@ -4,9 +4,9 @@ import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
-import { AppText } from 'src/components/common/AppText';
 import { FadeInView } from 'src/components/common/FadeInView';
 import { Icon } from 'src/components/common/Icon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import {
   getSwipeAction,
   type SwipeAction,
@@ -30,9 +30,9 @@ export function SwipeHint({ direction }: { direction: SwipeDirection }): ReactEl
   return (
     <FadeInView style={styles.hint}>
       <Icon icon={icon} color="toastText" size={16} />
-      <AppText variant="button" color="toastText" maxScale={1.6}>
+      <ThemedText variant="button" color="toastText" maxScale={1.6}>
         {title}
-      </AppText>
+      </ThemedText>
     </FadeInView>
   );
 }

@@ -2,13 +2,13 @@ import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
-import { AppText } from 'src/components/common/AppText';
 import { Icon } from 'src/components/common/Icon';
-import { IconButton } from 'src/components/common/IconButton';
 import { IconTile } from 'src/components/common/IconTile';
+import { LinearProgress } from 'src/components/common/LinearProgress';
 import { PillButton } from 'src/components/common/PillButton';
-import { ProgressBar } from 'src/components/common/ProgressBar';
+import { RoundButton } from 'src/components/common/RoundButton';
 import { Row, type RowPosition } from 'src/components/common/Row';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { getFileIcon } from 'src/components/screens/Downloads/getFileIcon';
 import { isInProgress, type Download } from 'src/domain/downloads/download';
 import { formatByteCount } from 'src/domain/downloads/formatByteCount';
@@ -59,11 +59,11 @@ export const DownloadRow = memo(function DownloadRow({
       ellipsizeMode="middle"
       subtitle={
         <>
-          <AppText variant="caption" color={hasFailed ? 'dangerText' : 'captionText'}>
+          <ThemedText variant="caption" color={hasFailed ? 'dangerText' : 'captionText'}>
             {describeState(download)}
-          </AppText>
+          </ThemedText>
           {state === 'downloading' && (
-            <ProgressBar
+            <LinearProgress
               label={fileName}
               progress={bytesTotal ? Math.min(1, bytesDone / bytesTotal) : null}
               style={styles.progress}
@@ -74,7 +74,7 @@ export const DownloadRow = memo(function DownloadRow({
       trailing={state === 'done' && <Icon icon={Share} color="secondaryText" size={18} />}
       accessory={
         isInProgress(download) && (
-          <IconButton icon={X} label={`Cancel ${fileName}`} onPress={() => cancelDownload(id)} />
+          <RoundButton icon={X} label={`Cancel ${fileName}`} onPress={() => cancelDownload(id)} />
         )
       }
       control={

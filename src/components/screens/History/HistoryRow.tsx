@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { AppText } from 'src/components/common/AppText';
 import { HostCaption } from 'src/components/common/HostCaption';
 import { Row, type RowPosition } from 'src/components/common/Row';
 import { SiteIcon } from 'src/components/common/SiteIcon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { formatCount } from 'src/domain/formatCount';
 import { formatTime } from 'src/domain/formatDate';
 import type { HistoryEntry } from 'src/domain/history/historyEntry';
@@ -31,9 +31,9 @@ export const HistoryRow = memo(function HistoryRow({
       subtitle={<HostCaption host={host} details={isLargeText ? [time, ...visits] : visits} />}
       trailing={
         !isLargeText && (
-          <AppText variant="caption" color="captionText">
+          <ThemedText variant="caption" color="captionText">
             {time}
-          </AppText>
+          </ThemedText>
         )
       }
       removeAction={{ recordId: id, title: 'Delete', onRemove: () => deleteEntry(id) }}

@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from 'src/components/common/AppPressable';
-import { AppText } from 'src/components/common/AppText';
 import { IconTile } from 'src/components/common/IconTile';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useIsLargeText } from 'src/hooks/useTextScale';
 import { MIN_ROW_HEIGHT, RADII, SPACING } from 'src/theme/metrics';
 import { createStylesHook } from 'src/theme/themeContext';
@@ -40,19 +40,19 @@ export function MenuTile({
         <IconTile icon={icon} />
         {inProgressCount > 0 && (
           <View style={styles.badge}>
-            <AppText variant="sectionLabel" color="onFillText" align="center" maxScale={1}>
+            <ThemedText variant="sectionLabel" color="onFillText" align="center" maxScale={1}>
               {inProgressCount}
-            </AppText>
+            </ThemedText>
           </View>
         )}
       </View>
-      <AppText
+      <ThemedText
         variant={isStacked ? 'label' : 'rowTitle'}
         align={isStacked ? 'center' : 'left'}
         style={styles.title}
       >
         {title}
-      </AppText>
+      </ThemedText>
     </AppPressable>
   );
 }

@@ -6,8 +6,8 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppPressable } from 'src/components/common/AppPressable';
-import { AppText } from 'src/components/common/AppText';
 import { Icon } from 'src/components/common/Icon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import type { SiteControls } from 'src/domain/siteControls/siteControls';
 import { useStores } from 'src/hooks/appContext';
 import type { ActivePage } from 'src/hooks/useActivePage';
@@ -18,7 +18,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from 'src/theme/metrics';
 import { createStylesHook } from 'src/theme/themeContext';
 import { useStore } from 'zustand';
 
-interface ChipProps {
+interface PageChipProps {
   icon: LucideIcon;
   title: string;
   /** Makes the chip a switch. */
@@ -27,7 +27,7 @@ interface ChipProps {
   onPress: () => void;
 }
 
-function Chip({ icon, title, isOn, isDisabled, onPress }: ChipProps): ReactElement {
+function PageChip({ icon, title, isOn, isDisabled, onPress }: PageChipProps): ReactElement {
   const styles = useStyles();
   // With icons, the three chips would need two lines on a narrow screen.
   const { isNarrow } = useScreenLayout();
@@ -42,9 +42,9 @@ function Chip({ icon, title, isOn, isDisabled, onPress }: ChipProps): ReactEleme
       style={[styles.chip, isOn && styles.activeChip]}
     >
       {!isNarrow && <Icon icon={icon} color={color} size={16} />}
-      <AppText variant="label" color={color}>
+      <ThemedText variant="label" color={color}>
         {title}
-      </AppText>
+      </ThemedText>
     </AppPressable>
   );
 }
@@ -80,19 +80,19 @@ export function PageChips({ page }: { page: ActivePage }): ReactElement {
 
   return (
     <View style={styles.chips}>
-      <Chip
+      <PageChip
         icon={BookOpen}
         title="Reader"
         isDisabled={!isArticle}
         onPress={() => navigation.replace('Reader', { tabId, url })}
       />
-      <Chip
+      <PageChip
         icon={Monitor}
         title="Desktop"
         isOn={isDesktop}
         onPress={() => applyControls({ isDesktop: !isDesktop })}
       />
-      <Chip
+      <PageChip
         icon={isBlocking ? ShieldCheck : ShieldOff}
         title={isBlocking ? 'Ads blocked' : 'Ads allowed'}
         isOn={isBlocking}

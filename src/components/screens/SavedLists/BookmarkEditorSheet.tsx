@@ -2,11 +2,11 @@ import Globe from 'lucide-react-native/icons/globe';
 import Type from 'lucide-react-native/icons/type';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { Card } from 'src/components/common/Card';
 import { PillButton } from 'src/components/common/PillButton';
+import { PillInput } from 'src/components/common/PillInput';
 import { Sheet } from 'src/components/common/Sheet';
-import { TextField } from 'src/components/common/TextField';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useStores } from 'src/hooks/appContext';
 import { useAnnouncement } from 'src/hooks/useAnnouncement';
 import type { ScreenProps } from 'src/routes/routeTypes';
@@ -55,10 +55,10 @@ export function BookmarkEditorSheet({
       }
     >
       <Card style={styles.form}>
-        <AppText aria-hidden variant="label" color="secondaryText" style={styles.label}>
+        <ThemedText aria-hidden variant="label" color="secondaryText" style={styles.label}>
           Title
-        </AppText>
-        <TextField
+        </ThemedText>
+        <PillInput
           label="Title"
           icon={Type}
           autoCapitalize="sentences"
@@ -68,10 +68,10 @@ export function BookmarkEditorSheet({
           onChangeText={setTitle}
           onSubmitEditing={() => addressRef.current?.focus()}
         />
-        <AppText aria-hidden variant="label" color="secondaryText" style={styles.label}>
+        <ThemedText aria-hidden variant="label" color="secondaryText" style={styles.label}>
           Address
-        </AppText>
-        <TextField
+        </ThemedText>
+        <PillInput
           ref={addressRef}
           label="Address"
           icon={Globe}
@@ -86,9 +86,9 @@ export function BookmarkEditorSheet({
           onSubmitEditing={saveBookmark}
         />
         {addressError && (
-          <AppText role="alert" variant="label" color="dangerText" style={styles.label}>
+          <ThemedText role="alert" variant="label" color="dangerText" style={styles.label}>
             {addressError}
-          </AppText>
+          </ThemedText>
         )}
       </Card>
     </Sheet>

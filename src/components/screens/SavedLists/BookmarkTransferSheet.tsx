@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionRow } from 'src/components/common/ActionRow';
 import { Card } from 'src/components/common/Card';
-import { ProgressBar } from 'src/components/common/ProgressBar';
+import { LinearProgress } from 'src/components/common/LinearProgress';
 import { Sheet } from 'src/components/common/Sheet';
 import { formatCount } from 'src/domain/formatCount';
 import { useStores } from 'src/hooks/appContext';
@@ -58,7 +58,7 @@ export function BookmarkTransferSheet(): ReactElement {
           aria-busy={isImporting}
           subtitle={
             isImporting ? (
-              <ProgressBar label="Importing bookmarks" progress={null} style={styles.progress} />
+              <LinearProgress label="Importing bookmarks" progress={null} style={styles.progress} />
             ) : (
               'An HTML export from Safari, Chrome or Firefox'
             )

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BookmarkRow } from 'src/components/common/BookmarkRow';
-import { IconButton } from 'src/components/common/IconButton';
+import { RoundButton } from 'src/components/common/RoundButton';
 import type { RowPosition } from 'src/components/common/Row';
 import type { Bookmark } from 'src/domain/bookmarks/bookmark';
 import { useStores } from 'src/hooks/appContext';
@@ -22,7 +22,7 @@ export const SavedItemRow = memo(function SavedItemRow(
       {...props}
       trailing={kind === 'readLater' && !isRead && <View style={styles.unreadDot} />}
       accessory={
-        <IconButton
+        <RoundButton
           icon={Pencil}
           label={`Edit ${title || host}`}
           onPress={() => navigation.navigate('BookmarkEditor', { bookmarkId: id, title, url })}

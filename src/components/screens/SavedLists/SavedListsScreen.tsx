@@ -3,8 +3,8 @@ import Star from 'lucide-react-native/icons/star';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, LoadingState, NoMatchState } from 'src/components/common/EmptyState';
-import { IconButton } from 'src/components/common/IconButton';
 import { ListScreen } from 'src/components/common/ListScreen';
+import { RoundButton } from 'src/components/common/RoundButton';
 import { SearchField } from 'src/components/common/SearchField';
 import { SegmentedControl } from 'src/components/common/SegmentedControl';
 import { useToolbarTextScale } from 'src/components/common/Toolbar';
@@ -79,7 +79,7 @@ export function SavedListsScreen({ navigation }: ScreenProps<'SavedLists'>): Rea
         <>
           <View style={[styles.searchRow, { flexDirection }]}>
             <SearchField label="Search saved lists" query={query} onChange={setQuery} />
-            <IconButton
+            <RoundButton
               isFilled
               icon={ArrowDownUp}
               label="Import or export"

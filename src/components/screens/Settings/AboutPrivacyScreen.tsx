@@ -7,10 +7,10 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { Card } from 'src/components/common/Card';
 import { IconTile } from 'src/components/common/IconTile';
 import { ScrollScreen } from 'src/components/common/ScrollScreen';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { SPACING } from 'src/theme/metrics';
 
 const TOPICS = [
@@ -58,11 +58,11 @@ export function AboutPrivacyScreen(): ReactElement {
         <Card key={title} style={styles.topic}>
           <View style={styles.heading}>
             <IconTile icon={icon} />
-            <AppText role="heading" variant="rowTitle" style={styles.title}>
+            <ThemedText role="heading" variant="rowTitle" style={styles.title}>
               {title}
-            </AppText>
+            </ThemedText>
           </View>
-          <AppText color="secondaryText">{text}</AppText>
+          <ThemedText color="secondaryText">{text}</ThemedText>
         </Card>
       ))}
     </ScrollScreen>

@@ -3,11 +3,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { ActionRow } from 'src/components/common/ActionRow';
-import { AppText } from 'src/components/common/AppText';
 import { Card } from 'src/components/common/Card';
 import { IconTile } from 'src/components/common/IconTile';
 import { SectionLabel } from 'src/components/common/SectionLabel';
 import { SwitchRow } from 'src/components/common/SwitchRow';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { describeSyncStatus } from 'src/components/screens/Settings/describeSyncStatus';
 import { useStores } from 'src/hooks/appContext';
 import { useCurrentTime } from 'src/hooks/useCurrentTime';
@@ -31,9 +31,9 @@ export function CloudSection(): ReactElement {
           leading={<IconTile icon={Cloud} />}
           title="iCloud sync"
           subtitle={
-            <AppText variant="caption" color={color}>
+            <ThemedText variant="caption" color={color}>
               {message}
-            </AppText>
+            </ThemedText>
           }
           isOn={isOn}
           onChange={sync.setSyncOn}

@@ -12,7 +12,7 @@ import { ScrollScreen } from 'src/components/common/ScrollScreen';
 import { SectionLabel } from 'src/components/common/SectionLabel';
 import { SECTION_LABEL_HEIGHT } from 'src/theme/metrics';
 
-const SECTIONS = [
+const GUIDE_SECTIONS = [
   { title: 'The blue button', gestures: MAGIC_GESTURES },
   {
     title: 'The other buttons',
@@ -48,7 +48,7 @@ export function GestureGuideScreen(): ReactElement {
       subtitle="Everything under one thumb"
       leadingLabelHeight={SECTION_LABEL_HEIGHT}
     >
-      {SECTIONS.map(({ title, gestures }) => (
+      {GUIDE_SECTIONS.map(({ title, gestures }) => (
         <Fragment key={title}>
           <SectionLabel title={title} />
           <Card>

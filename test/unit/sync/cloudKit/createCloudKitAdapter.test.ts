@@ -1,11 +1,11 @@
 import { CK_ERROR } from 'src/services/ios/cloudKit/cloudKitErrors';
+import { createError } from 'test/fakes/createFakeCloudKit';
 import {
   createAdapter,
   createRecord,
   createRecords,
   getBatchSizes,
 } from 'test/unit/sync/cloudKit/adapterSetup';
-import { createError } from 'test/fakes/createFakeCloudKit';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { AppText } from 'src/components/common/AppText';
+import { ThemedText } from 'src/components/common/ThemedText';
 import {
+  BUTTON_FACE_HEIGHT,
   BUTTON_FLEX,
   getPillTop,
-  PILL_HEIGHT,
   useHasBarLabels,
 } from 'src/components/screens/Browser/Bar/barLayout';
 import type { BarGesture } from 'src/domain/gestures/gestureRules';
@@ -34,7 +34,7 @@ interface BarButtonProps {
 
 export function BarCaption({ caption }: { caption: string }): ReactElement {
   return (
-    <AppText
+    <ThemedText
       aria-hidden
       variant="barLabel"
       color="captionText"
@@ -42,7 +42,7 @@ export function BarCaption({ caption }: { caption: string }): ReactElement {
       style={styles.caption}
     >
       {caption}
-    </AppText>
+    </ThemedText>
   );
 }
 
@@ -95,6 +95,6 @@ export function BarButton(props: BarButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   button: { height: BAR.buttonRowHeight },
-  glyph: { height: PILL_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  glyph: { height: BUTTON_FACE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   caption: { position: 'absolute', left: 0, right: 0, bottom: 1, pointerEvents: 'none' },
 });

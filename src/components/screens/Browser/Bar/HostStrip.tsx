@@ -1,6 +1,6 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from 'src/components/common/AppPressable';

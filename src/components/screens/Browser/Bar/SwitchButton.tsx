@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Icon } from 'src/components/common/Icon';
 import { BarButton, BarCaption } from 'src/components/screens/Browser/Bar/BarButton';
 import {
+  BUTTON_FACE_HEIGHT,
   BUTTON_FLEX,
   getPillTop,
-  PILL_HEIGHT,
   useHasBarLabels,
 } from 'src/components/screens/Browser/Bar/barLayout';
 import { useStores } from 'src/hooks/appContext';
@@ -50,7 +50,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    height: PILL_HEIGHT,
+    height: BUTTON_FACE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

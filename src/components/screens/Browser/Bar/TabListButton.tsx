@@ -1,11 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { Icon } from 'src/components/common/Icon';
 import { SiteIcon } from 'src/components/common/SiteIcon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { BarButton } from 'src/components/screens/Browser/Bar/BarButton';
-import { BUTTON_FLEX, PILL_HEIGHT } from 'src/components/screens/Browser/Bar/barLayout';
+import { BUTTON_FACE_HEIGHT, BUTTON_FLEX } from 'src/components/screens/Browser/Bar/barLayout';
 import { formatCount } from 'src/domain/formatCount';
 import { getActiveTab, getModeTabs, type TabSet } from 'src/domain/tabs/tabSet';
 import { useStores } from 'src/hooks/appContext';
@@ -51,9 +51,9 @@ export function TabListButton(): ReactElement {
             </View>
           ))}
         </View>
-        <AppText variant="button" maxScale={1}>
+        <ThemedText variant="button" maxScale={1}>
           {tabCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : tabCount}
-        </AppText>
+        </ThemedText>
       </View>
     </BarButton>
   );
@@ -62,7 +62,7 @@ export function TabListButton(): ReactElement {
 const useStyles = createStylesHook(({ colors }) => ({
   pill: {
     alignSelf: 'stretch',
-    height: PILL_HEIGHT,
+    height: BUTTON_FACE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,7 +4,7 @@ import { BAR, SPACING } from 'src/theme/metrics';
 
 /** Each button's share of its side of the bar. An icon button is 44 pt wide on a 375 pt screen. */
 export const BUTTON_FLEX = { icon: 46, switchHalf: 35, tabList: 116 };
-export const PILL_HEIGHT = 36;
+export const BUTTON_FACE_HEIGHT = 36;
 
 /** The screen width, per unit of text scale, at which "Close" fits under its button. */
 const MIN_WIDTH_FOR_LABELS = 300;
@@ -17,5 +17,5 @@ export function useHasBarLabels(): boolean {
 }
 
 export function getPillTop(hasLabels: boolean): number {
-  return hasLabels ? SPACING.xs : (BAR.buttonRowHeight - PILL_HEIGHT) / 2;
+  return hasLabels ? SPACING.xs : (BAR.buttonRowHeight - BUTTON_FACE_HEIGHT) / 2;
 }

@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { AppPressable } from 'src/components/common/AppPressable';
-import { AppText } from 'src/components/common/AppText';
 import { Icon } from 'src/components/common/Icon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useAppNavigation } from 'src/routes/routeTypes';
 import { RADII, SPACING } from 'src/theme/metrics';
 import { createStylesHook } from 'src/theme/themeContext';
@@ -20,9 +20,9 @@ export function AddressPrompt(): ReactElement {
       style={styles.prompt}
     >
       <Icon icon={Search} color="captionText" />
-      <AppText color="captionText" numberOfLines={1} maxScale={1.4} style={styles.text}>
+      <ThemedText color="captionText" numberOfLines={1} maxScale={1.4} style={styles.text}>
         {PROMPT}
-      </AppText>
+      </ThemedText>
     </AppPressable>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppPressable } from 'src/components/common/AppPressable';
-import { AppText } from 'src/components/common/AppText';
 import { Card } from 'src/components/common/Card';
 import { SiteIcon } from 'src/components/common/SiteIcon';
+import { ThemedText } from 'src/components/common/ThemedText';
 import type { Bookmark } from 'src/domain/bookmarks/bookmark';
 import { useOpenPage } from 'src/hooks/useOpenPage';
 import { useIsLargeText } from 'src/hooks/useTextScale';
@@ -21,7 +21,7 @@ export function FavoriteTile({ favorite }: { favorite: Bookmark }): ReactElement
       <Card style={styles.card}>
         <SiteIcon host={favorite.host} size={40} />
       </Card>
-      <AppText
+      <ThemedText
         variant="caption"
         color="secondaryText"
         align="center"
@@ -29,7 +29,7 @@ export function FavoriteTile({ favorite }: { favorite: Bookmark }): ReactElement
         style={styles.title}
       >
         {title}
-      </AppText>
+      </ThemedText>
     </AppPressable>
   );
 }

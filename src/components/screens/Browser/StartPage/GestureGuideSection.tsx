@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { Card } from 'src/components/common/Card';
-import { IconButton } from 'src/components/common/IconButton';
 import { IconTile } from 'src/components/common/IconTile';
 import { MAGIC_GESTURES } from 'src/components/common/magicGestures';
+import { RoundButton } from 'src/components/common/RoundButton';
 import { SectionLabel } from 'src/components/common/SectionLabel';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useStores } from 'src/hooks/appContext';
 import { useSetting } from 'src/hooks/useSetting';
 import { SPACING } from 'src/theme/metrics';
@@ -21,7 +21,7 @@ export function GestureGuideSection(): ReactElement | null {
       <SectionLabel
         title="The blue button"
         accessory={
-          <IconButton
+          <RoundButton
             icon={X}
             label="Dismiss gesture guide"
             onPress={() => updateSettings({ gestureGuideDismissed: true })}
@@ -32,12 +32,12 @@ export function GestureGuideSection(): ReactElement | null {
         {MAGIC_GESTURES.map(({ icon, name, summary }) => (
           <View key={name} accessible style={styles.gesture}>
             <IconTile icon={icon} />
-            <AppText variant="label" style={styles.name}>
+            <ThemedText variant="label" style={styles.name}>
               {name}
-            </AppText>
-            <AppText variant="caption" color="captionText">
+            </ThemedText>
+            <ThemedText variant="caption" color="captionText">
               {summary}
-            </AppText>
+            </ThemedText>
           </View>
         ))}
       </Card>

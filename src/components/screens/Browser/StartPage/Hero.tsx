@@ -1,9 +1,9 @@
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from 'src/components/common/AppText';
 import { BrandMark } from 'src/components/common/BrandMark';
 import { IconTile } from 'src/components/common/IconTile';
+import { ThemedText } from 'src/components/common/ThemedText';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { SPACING } from 'src/theme/metrics';
 
@@ -28,14 +28,14 @@ export function Hero({ isPrivate, firstControlOffset }: HeroProps): ReactElement
         ) : (
           <BrandMark shape="logo" size={markSize} />
         )}
-        <AppText role="heading" variant="screenTitle">
+        <ThemedText role="heading" variant="screenTitle">
           {isPrivate ? 'Private' : 'Pollex'}
-        </AppText>
+        </ThemedText>
       </View>
       {!isPrivate && (
-        <AppText color="secondaryText" align="center" maxScale={1.3}>
+        <ThemedText color="secondaryText" align="center" maxScale={1.3}>
           The web, under your thumb
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

@@ -30,7 +30,7 @@ import { TabMenuSheet } from 'src/components/screens/TabMenu/TabMenuSheet';
 import type { RouteParameters } from 'src/routes/routeTypes';
 import { useTheme } from 'src/theme/themeContext';
 
-const Stack = createNativeStackNavigator<RouteParameters>();
+const RootStack = createNativeStackNavigator<RouteParameters>();
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
@@ -40,7 +40,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 /** The keyboard would wait for a transition to end. */
 const ADDRESS_BAR_OPTIONS: NativeStackNavigationOptions = { animation: 'none' };
 
-export function Routes(): ReactElement {
+export function RootNavigator(): ReactElement {
   const { isDark, colors } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -52,37 +52,37 @@ export function Routes(): ReactElement {
   );
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="Browser" component={BrowserScreen} />
-        <Stack.Screen name="Reader" component={ReaderScreen} />
-        <Stack.Screen name="SavedLists" component={SavedListsScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="Downloads" component={DownloadsScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="SiteSettings" component={SiteSettingsScreen} />
-        <Stack.Screen name="GestureGuide" component={GestureGuideScreen} />
-        <Stack.Screen name="AboutPrivacy" component={AboutPrivacyScreen} />
-        <Stack.Group screenOptions={SHEET_OPTIONS}>
-          <Stack.Screen
+      <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <RootStack.Screen name="Browser" component={BrowserScreen} />
+        <RootStack.Screen name="Reader" component={ReaderScreen} />
+        <RootStack.Screen name="SavedLists" component={SavedListsScreen} />
+        <RootStack.Screen name="History" component={HistoryScreen} />
+        <RootStack.Screen name="Downloads" component={DownloadsScreen} />
+        <RootStack.Screen name="Settings" component={SettingsScreen} />
+        <RootStack.Screen name="SiteSettings" component={SiteSettingsScreen} />
+        <RootStack.Screen name="GestureGuide" component={GestureGuideScreen} />
+        <RootStack.Screen name="AboutPrivacy" component={AboutPrivacyScreen} />
+        <RootStack.Group screenOptions={SHEET_OPTIONS}>
+          <RootStack.Screen
             name="AddressBar"
             component={AddressBarScreen}
             options={ADDRESS_BAR_OPTIONS}
           />
-          <Stack.Screen name="TabMenu" component={TabMenuSheet} />
-          <Stack.Screen name="CloseAllTabs" component={CloseAllTabsSheet} />
-          <Stack.Screen name="MagicMenu" component={MagicMenuSheet} />
-          <Stack.Screen name="LinkMenu" component={LinkMenuSheet} />
-          <Stack.Screen name="OpenApp" component={OpenAppSheet} />
-          <Stack.Screen name="DownloadOffer" component={DownloadOfferSheet} />
-          <Stack.Screen name="RemoveFavorite" component={RemoveFavoriteSheet} />
-          <Stack.Screen name="BookmarkEditor" component={BookmarkEditorSheet} />
-          <Stack.Screen name="BookmarkTransfer" component={BookmarkTransferSheet} />
-          <Stack.Screen name="ClearHistory" component={ClearHistorySheet} />
-          <Stack.Screen name="SearchEngine" component={SearchEngineSheet} />
-          <Stack.Screen name="ClearWebsiteData" component={ClearWebsiteDataSheet} />
-          <Stack.Screen name="DeleteCloudData" component={DeleteCloudDataSheet} />
-        </Stack.Group>
-      </Stack.Navigator>
+          <RootStack.Screen name="TabMenu" component={TabMenuSheet} />
+          <RootStack.Screen name="CloseAllTabs" component={CloseAllTabsSheet} />
+          <RootStack.Screen name="MagicMenu" component={MagicMenuSheet} />
+          <RootStack.Screen name="LinkMenu" component={LinkMenuSheet} />
+          <RootStack.Screen name="OpenApp" component={OpenAppSheet} />
+          <RootStack.Screen name="DownloadOffer" component={DownloadOfferSheet} />
+          <RootStack.Screen name="RemoveFavorite" component={RemoveFavoriteSheet} />
+          <RootStack.Screen name="BookmarkEditor" component={BookmarkEditorSheet} />
+          <RootStack.Screen name="BookmarkTransfer" component={BookmarkTransferSheet} />
+          <RootStack.Screen name="ClearHistory" component={ClearHistorySheet} />
+          <RootStack.Screen name="SearchEngine" component={SearchEngineSheet} />
+          <RootStack.Screen name="ClearWebsiteData" component={ClearWebsiteDataSheet} />
+          <RootStack.Screen name="DeleteCloudData" component={DeleteCloudDataSheet} />
+        </RootStack.Group>
+      </RootStack.Navigator>
     </NavigationContainer>
   );
 }

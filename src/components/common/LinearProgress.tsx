@@ -11,14 +11,14 @@ import { createStylesHook } from 'src/theme/themeContext';
 
 const PULSE_DURATION_MS = 800;
 
-interface ProgressBarProps {
+interface LinearProgressProps {
   label: string;
   /** From 0 to 1, or null when the total is unknown. */
   progress: number | null;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ label, progress, style }: ProgressBarProps): ReactElement {
+export function LinearProgress({ label, progress, style }: LinearProgressProps): ReactElement {
   const styles = useStyles();
   const isIndeterminate = progress === null;
   const opacity = useSharedValue(1);

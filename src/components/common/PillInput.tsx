@@ -16,7 +16,7 @@ import { getTextMetrics } from 'src/theme/typography';
 
 export const MAX_FIELD_TEXT_SCALE = 1.6;
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface PillInputProps extends Omit<TextInputProps, 'style'> {
   label: string;
   icon: LucideIcon;
   ref?: Ref<TextInput>;
@@ -28,7 +28,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** Autocorrection and spell checking are off, because the keyboard learns from both. */
-export function TextField(props: TextFieldProps): ReactElement {
+export function PillInput(props: PillInputProps): ReactElement {
   const { label, icon, isInvalid, summary, trailing, style, onFocus, ...inputProps } = props;
   const styles = useStyles();
   const { colors, isDark } = useTheme();

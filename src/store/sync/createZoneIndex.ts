@@ -3,7 +3,7 @@ import { forEachInSlices } from 'src/store/forEachInSlices';
 import type { Database } from 'src/store/persistence/createDatabase';
 import { z } from 'zod';
 
-const ledgerEntrySchema = z.union([
+const zoneIndexEntrySchema = z.union([
   /** The zone holds this version. */
   z.object({ updatedAt: z.number(), deleted: z.boolean() }),
   /** The zone holds an older version than this device. */
@@ -12,23 +12,23 @@ const ledgerEntrySchema = z.union([
   z.literal('obsolete'),
 ]);
 
-type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+type ZoneIndexEntry = z.infer<typeof zoneIndexEntrySchema>;
 
 /**
  * What the current zone is known to hold, by record id. It stores no URL or title. The pending
  * queue is its difference from the local records, so no change can miss the queue.
  */
-export interface Ledger {
+export interface ZoneIndex {
   readIds(): string[];
-  read(recordId: string): LedgerEntry | undefined;
-  write(recordId: string, entry: LedgerEntry): boolean;
+  read(recordId: string): ZoneIndexEntry | undefined;
+  write(recordId: string, entry: ZoneIndexEntry): boolean;
   remove(recordId: string): void;
   isAcknowledged(recordId: string, record: SyncedRecord): boolean;
   removeAll(): Promise<void>;
 }
 
-export function createLedger(database: Database): Ledger {
-  const table = database.openTable('sync', 'ledger', ledgerEntrySchema);
+export function createZoneIndex(database: Database): ZoneIndex {
+  const table = database.openTable('sync', 'zoneIndex', zoneIndexEntrySchema);
   return {
     ...table,
     isAcknowledged(recordId, { updatedAt, deleted }) {

@@ -6,7 +6,7 @@ import { MIN_TARGET_SIZE, RADII } from 'src/theme/metrics';
 import { createStylesHook } from 'src/theme/themeContext';
 import type { ColorName } from 'src/theme/themes';
 
-interface IconButtonProps {
+interface RoundButtonProps {
   icon: LucideIcon;
   label: string;
   color?: ColorName;
@@ -15,7 +15,7 @@ interface IconButtonProps {
   onPress: () => void;
 }
 
-export function IconButton(props: IconButtonProps): ReactElement {
+export function RoundButton(props: RoundButtonProps): ReactElement {
   const { icon, label, isFilled, isDisabled, onPress } = props;
   const { color = isFilled ? 'primaryText' : 'secondaryText' } = props;
   const styles = useStyles();
