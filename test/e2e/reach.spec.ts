@@ -10,7 +10,7 @@ const VIEWPORTS = [
   { width: 844, height: 390 },
 ];
 
-for (const scene of SCENES) {
+for (const scene of SCENES.filter(({ hasNoControls }) => !hasNoControls)) {
   test(`every control of ${scene.name} is large enough and within reach`, async ({
     page,
     openScene,

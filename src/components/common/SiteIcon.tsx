@@ -35,12 +35,13 @@ export function SiteIcon({ host, size = TILE_SIZE }: SiteIconProps): ReactElemen
   if (favicon !== undefined && favicon !== undecodableFavicon) {
     // Favicons are drawn for a light background, in every theme.
     return (
-      <View aria-hidden style={getTileStyle(size, LIGHT_THEME.colors.controlFill)}>
+      <View aria-hidden style={getTileStyle(size, LIGHT_THEME.colors.surface)}>
         <Image
           source={{ uri: favicon }}
+          resizeMode="contain"
           accessibilityIgnoresInvertColors
           onError={() => setUndecodableFavicon(favicon)}
-          style={{ width: size * 0.66, height: size * 0.66, borderRadius: size * 0.14 }}
+          style={{ width: size, height: size }}
         />
       </View>
     );

@@ -180,6 +180,30 @@ export const BROWSER_SCENES: Scene[] = [
     readyText: 'Remove from favourites',
   },
   {
+    name: 'privacy-overlay',
+    hasNoControls: true,
+    async open({ page, user }) {
+      await user.togglePrivateMode();
+      await page.evaluate(() => {
+        Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+        document.dispatchEvent(new Event('visibilitychange'));
+      });
+    },
+    readyText: 'Private content hidden',
+  },
+  {
+    name: 'newer-data',
+    hasNoControls: true,
+    async open({ page }) {
+      await page.evaluate(() => {
+        const keys = Object.keys(localStorage).filter(key => key.endsWith('formatVersion'));
+        keys.forEach(key => localStorage.setItem(key, '999'));
+      });
+      await page.reload();
+    },
+    readyText: 'Update Pollex',
+  },
+  {
     name: 'offline-copy',
     options: SAMPLE,
     async open({ page, openApp, touch, user }) {

@@ -13,6 +13,17 @@ function createOpener(screenName: string, ...buttonNames: (string | RegExp)[]) {
   };
 }
 
+async function importFile(tools: SceneTools, text: string) {
+  const chooserPromise = tools.page.waitForEvent('filechooser');
+  await createOpener('Saved Lists', 'Import or export', /^Import bookmarks/)(tools);
+  const fileChooser = await chooserPromise;
+  await fileChooser.setFiles({
+    name: 'export.html',
+    mimeType: 'text/html',
+    buffer: Buffer.from(text),
+  });
+}
+
 async function turnSyncOn(tools: SceneTools) {
   await createOpener('Settings')(tools);
   await tools.touch.tap(tools.page.getByRole('switch', { name: 'iCloud sync' }));
@@ -59,14 +70,17 @@ export const LIST_SCENES: Scene[] = [
     readyText: 'Export bookmarks',
   },
   {
+    name: 'import-done',
+    open: tools =>
+      importFile(
+        tools,
+        '<DL><DT><A HREF="https://wiki.example/">Wiki</A><DT><A HREF="place:recent">Recent</A></DL>',
+      ),
+    readyText: '1 bookmark added',
+  },
+  {
     name: 'import-failed',
-    async open(tools) {
-      const fileChooser = tools.page.waitForEvent('filechooser');
-      await createOpener('Saved Lists', 'Import or export', /^Import bookmarks/)(tools);
-      await (
-        await fileChooser
-      ).setFiles({ name: 'notes.html', mimeType: 'text/html', buffer: Buffer.from('Notes') });
-    },
+    open: tools => importFile(tools, 'Notes'),
     readyText: 'Couldn’t import',
   },
   { name: 'history-empty', open: createOpener('History'), readyText: 'No history yet' },

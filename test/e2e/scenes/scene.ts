@@ -16,6 +16,7 @@ export interface Scene {
   name: string;
   options?: Partial<PreviewOptions>;
   open?(tools: SceneTools): Promise<unknown>;
+  hasNoControls?: boolean;
   /** Text or a label that is visible once the scene is ready. */
   readyText: string | RegExp;
 }

@@ -6,7 +6,7 @@ import { RetryButton } from 'src/components/screens/Browser/RetryButton';
 import type { LoadFailure } from 'src/domain/pages/loadFailure';
 import { useStores } from 'src/hooks/appContext';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
-import { useHandDirection } from 'src/hooks/useSetting';
+import { useHandDirection, useSetting } from 'src/hooks/useSetting';
 import { SPACING } from 'src/theme/metrics';
 import { useStore } from 'zustand';
 
@@ -16,7 +16,8 @@ const OFFLINE_COPY_NOTICE = 'This page couldn’t load, so here is the copy save
 export function FailurePage({ failure }: { failure: LoadFailure }): ReactElement {
   const { articles, pageController } = useStores();
   const flexDirection = useHandDirection();
-  const { sidePadding } = useScreenLayout();
+  const { sidePadding, barBottomPadding } = useScreenLayout();
+  const marginBottom = useSetting('barHidden') ? barBottomPadding : 0;
   const hasCopy = useStore(articles, state => state.getReadingMinutes(failure.url) !== undefined);
   const article = useMemo(
     () => (hasCopy ? articles.getState().readOfflineCopy(failure.url) : undefined),
@@ -33,7 +34,9 @@ export function FailurePage({ failure }: { failure: LoadFailure }): ReactElement
         notice={OFFLINE_COPY_NOTICE}
         onLinkPress={url => pageController.openUrl(url)}
       />
-      <View style={[styles.actions, { flexDirection, paddingHorizontal: sidePadding }]}>
+      <View
+        style={[styles.actions, { flexDirection, marginBottom, paddingHorizontal: sidePadding }]}
+      >
         <RetryButton />
       </View>
     </View>

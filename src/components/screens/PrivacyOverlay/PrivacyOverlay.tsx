@@ -4,6 +4,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { BrandMark } from 'src/components/common/BrandMark';
 import { isBlankTab } from 'src/domain/tabs/tab';
 import { useStores } from 'src/hooks/appContext';
+import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useSetting } from 'src/hooks/useSetting';
 import { PRIVATE_THEME } from 'src/theme/themes';
 import { useStore } from 'zustand';
@@ -20,6 +21,7 @@ function isAppInactive(): boolean {
 /** Hides private content in the app switcher. The Tab Menu lists private tabs in either mode. */
 export function PrivacyOverlay(): ReactElement | null {
   const isInactive = useSyncExternalStore(subscribeToAppState, isAppInactive);
+  const { width, height } = useScreenLayout();
   const isPrivate = useSetting('privateMode');
   const hasPrivatePage = useStore(useStores().tabs, ({ tabs }) =>
     tabs.some(tab => tab.isPrivate && !isBlankTab(tab)),
@@ -28,16 +30,18 @@ export function PrivacyOverlay(): ReactElement | null {
     return null;
   }
   return (
-    <FullWindowOverlay>
-      <View
-        accessible
-        role="img"
-        aria-label="Private content hidden"
-        style={[StyleSheet.absoluteFill, styles.cover]}
-      >
-        <BrandMark shape="logo" size={72} />
-      </View>
-    </FullWindowOverlay>
+    <View style={StyleSheet.absoluteFill}>
+      <FullWindowOverlay>
+        <View
+          accessible
+          role="img"
+          aria-label="Private content hidden"
+          style={[styles.cover, { width, height }]}
+        >
+          <BrandMark shape="logo" size={72} />
+        </View>
+      </FullWindowOverlay>
+    </View>
   );
 }
 
