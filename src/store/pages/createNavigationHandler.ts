@@ -1,4 +1,6 @@
 import { getHost, removeFragment } from 'src/domain/address/parseUrl';
+import { getUrlFileName } from 'src/domain/downloads/fileNames';
+import { isFileMimeType } from 'src/domain/downloads/isFileMimeType';
 import { getTabUrl } from 'src/domain/pages/getTabUrl';
 import type { LoadFailureReason } from 'src/domain/pages/loadFailure';
 import { addTermination, isCrashLoop } from 'src/domain/pages/pageState';
@@ -36,10 +38,9 @@ export function createNavigationHandler(dependencies: Dependencies): (event: Pag
   }
 
   function handleCommit(tab: Tab, committedUrl: string, mimeType: string): void {
-    const { isRestoring, committedUrl: previousUrl, phase } = getPage(tab.id);
+    const { isRestoring, committedUrl: previousUrl } = getPage(tab.id);
     updatePage(tab.id, {
       phase: 'committed',
-      progress: phase === 'idle' ? 0 : getPage(tab.id).progress,
       request: null,
       committedUrl,
       mimeType,
@@ -50,6 +51,10 @@ export function createNavigationHandler(dependencies: Dependencies): (event: Pag
     if (url !== null && url !== tab.url) {
       scrollRecorder.flushScrollPositions();
       updateTab(tab.id, { url, title: '', faviconUrl: undefined, scrollY: 0 });
+    }
+    if (url === committedUrl && isFileMimeType(mimeType)) {
+      // A file usually has no title of its own.
+      updateTab(tab.id, { title: getUrlFileName(url) });
     }
     if (!isRestoring || previousUrl !== null) {
       updatePage(tab.id, { isRestoring: false });

@@ -64,6 +64,16 @@ describe('the address', () => {
 });
 
 describe('the title', () => {
+  test('of an untitled file is its name', async () => {
+    const app = await launchStores();
+    const url = `${FIRST_URL}winter%20timetable.pdf`;
+    app.pageController.openUrl(url);
+
+    app.engine.emitLoad(app.getActiveTabId(), url, { mimeType: 'application/pdf' });
+
+    expect(app.getActiveTab().title).toBe('winter timetable.pdf');
+  });
+
   test('is truncated at 512 characters', async () => {
     const app = await launchStores();
 

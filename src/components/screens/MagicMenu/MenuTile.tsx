@@ -63,7 +63,8 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: 14,
+    paddingLeft: 14,
+    paddingRight: 2,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
     backgroundColor: colors.surface,
@@ -72,7 +73,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   stacked: {
     flexDirection: 'column',
     gap: SPACING.sm,
-    paddingHorizontal: 2,
+    paddingLeft: 2,
     paddingVertical: SPACING.md,
   },
   equalWidth: { flex: 1 },
