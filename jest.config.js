@@ -25,6 +25,7 @@ function createProject(name, overrides = {}) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     createProject('unit'),
