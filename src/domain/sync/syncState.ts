@@ -12,6 +12,8 @@ export const syncStateSchema = z.object({
   accountId: z.string().nullable(),
   /** The zone that the zone index and `changeToken` describe. Null if the device has never synced. */
   zoneId: z.string().nullable(),
+  /** The account that owns `zoneId`. */
+  zoneAccountId: z.string().nullable(),
   changeToken: z.string().nullable(),
 });
 
@@ -25,5 +27,6 @@ export const INITIAL_SYNC_STATE: SyncState = {
   offReason: null,
   accountId: null,
   zoneId: null,
+  zoneAccountId: null,
   changeToken: null,
 };

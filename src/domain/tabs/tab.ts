@@ -13,7 +13,7 @@ export const tabSchema = z.object({
   scrollY: z.number(),
   zoomLevel: z.enum(['fit', 'normal']),
   createdAt: z.number(),
-  /** Advances only when `url` or `title` changes. */
+  /** The time of the last change of `url`, plus 1 ms for each change of `title` since. */
   updatedAt: z.number(),
 });
 

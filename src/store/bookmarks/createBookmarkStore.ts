@@ -22,6 +22,9 @@ const DELETION_MESSAGES: Record<BookmarkKind, string> = {
   readLater: 'Removed from Read Later',
 };
 
+/** Earlier than any edit, so that sync keeps another device's bookmark over an imported duplicate. */
+const IMPORTED_UPDATED_AT = 1;
+
 interface BulkAddResult {
   addedCount: number;
   duplicateCount: number;
@@ -125,13 +128,13 @@ export function createBookmarkStore(context: StoreContext): BookmarkStore {
       async addBookmarks(newBookmarks) {
         let attemptCount = 0;
         let duplicateCount = 0;
-        const isComplete = await collection.putRecords(newBookmarks, newBookmark => {
+        const isComplete = await collection.addRecords(newBookmarks, newBookmark => {
           if (findBookmark(newBookmark.kind, newBookmark.url)) {
             duplicateCount += 1;
             return undefined;
           }
           attemptCount += 1;
-          return createRecord(newBookmark);
+          return { ...createRecord(newBookmark), updatedAt: IMPORTED_UPDATED_AT };
         });
         const addedCount = isComplete ? attemptCount : attemptCount - 1;
         return { addedCount, duplicateCount, isComplete };

@@ -51,8 +51,11 @@ export interface SyncedCollection<Value extends LiveRecord, Item> {
   updateRecord(id: string, changes: Partial<Value>): boolean;
   /** Replaces a record with a tombstone, and returns the record for an undo. */
   deleteRecord(id: string): Value | undefined;
-  /** Puts each defined result of `createRecord`. Stops at a failed write and resolves to false. */
-  putRecords<Input>(
+  /**
+   * Adds each defined result of `createRecord` with its own `updatedAt`. Stops at a failed write and
+   * resolves to false.
+   */
+  addRecords<Input>(
     inputs: Iterable<Input>,
     createRecord: (input: Input) => Value | undefined,
   ): Promise<boolean>;
@@ -128,7 +131,10 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
   function writeLocalRecord(draft: StoredRecord, setItem = list.stageItem): boolean {
     const replacedUpdatedAt = recordsById.get(draft.id)?.updatedAt ?? 0;
     const updatedAt = getNextUpdatedAt(services.clock.getTime(), replacedUpdatedAt);
-    const record = { ...draft, updatedAt };
+    return writeVersion({ ...draft, updatedAt }, setItem);
+  }
+
+  function writeVersion(record: StoredRecord, setItem = list.stageItem): boolean {
     if (!table.write(record.id, record)) {
       return false;
     }
@@ -237,10 +243,10 @@ export function createSyncedCollection<Value extends LiveRecord, Item extends Va
       const record = getLiveRecord(id);
       return record && putRecord(createTombstone(id)) ? record : undefined;
     },
-    putRecords: (inputs, createRecord) =>
+    addRecords: (inputs, createRecord) =>
       writeInSlices(inputs, input => {
         const record = createRecord(input);
-        return record === undefined || writeLocalRecord(record);
+        return record === undefined || writeVersion(record);
       }),
     deleteRecords: ids =>
       writeInSlices(ids, id => !getLiveRecord(id) || writeLocalRecord(createTombstone(id))),

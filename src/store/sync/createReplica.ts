@@ -70,7 +70,7 @@ export function createReplica({
     const isCurrent = record && !isNewerVersion(createVersion(record), cloudRecord);
     const entry = isCurrent && { updatedAt: record.updatedAt, deleted: record.deleted };
     if (!zoneIndex.write(cloudRecord.id, entry || (record ? 'outdated' : 'obsolete'))) {
-      throw new Error(`recordId=${cloudRecord.id}: the zoneIndex write failed`);
+      throw new Error(`recordId=${cloudRecord.id}: the zone index write failed`);
     }
     if (isCurrent) {
       queuedIds.delete(cloudRecord.id);

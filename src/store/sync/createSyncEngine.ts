@@ -42,7 +42,7 @@ export function createSyncEngine(
 ): SyncEngine {
   const { database, toasts } = context;
   const { clock, syncStore } = context.services;
-  const { entryCollection, subscribeToClears } = history.getState();
+  const { clearCollection, entryCollection, subscribeToClears } = history.getState();
   const hasSynced = () => getState().zoneId !== null;
   const zoneIndex = createZoneIndex(database);
   const sources = [
@@ -65,6 +65,11 @@ export function createSyncEngine(
     }
   }
 
+  async function discardClears(): Promise<void> {
+    await entryCollection.removeObsoleteRecords();
+    await clearCollection.removeRecords([...clearCollection.getRecords()]);
+  }
+
   bookmarks.getState().collection.setSharedCondition(hasSynced);
   entryCollection.setSharedCondition(hasSynced);
   subscribeToClears(() => hasSynced() && void eraseClearedValues());
@@ -79,7 +84,7 @@ export function createSyncEngine(
         }
         return syncStore;
       }
-      const session = { getCloud, clock, zoneIndex, replica, getState, saveState };
+      const session = { getCloud, clock, zoneIndex, replica, discardClears, getState, saveState };
       await replica.loadRecords();
       await openZone(session);
       const scan = { time: clock.getTime(), zoneId: getState().zoneId };

@@ -45,10 +45,14 @@ export function createTabSource(
     return overrides.read(id) ?? (tab && createTabRecord(tab));
   }
 
-  function recordEdit(tab: Tab): void {
+  function recordEdit(tab: Tab, hasNavigated: boolean): void {
     const record = createTabRecord(tab);
     const override = overrides.read(tab.id);
     if (override && override.updatedAt >= tab.updatedAt) {
+      if (!hasNavigated && (override.deleted || override.url !== tab.url)) {
+        // A new title does not cancel the remote close or navigation that is waiting.
+        return;
+      }
       record.updatedAt = getNextUpdatedAt(tab.updatedAt, override.updatedAt);
       overrides.write(tab.id, record);
     } else {
@@ -73,7 +77,7 @@ export function createTabSource(
     }
     [...openTabs.values()]
       .filter(tab => tab.updatedAt !== previousTabs.get(tab.id)?.updatedAt)
-      .forEach(recordEdit);
+      .forEach(tab => recordEdit(tab, tab.url !== previousTabs.get(tab.id)?.url));
     [...previousTabs.values()].filter(tab => !openTabs.has(tab.id)).forEach(recordClose);
   }
 

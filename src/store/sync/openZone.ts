@@ -39,8 +39,12 @@ export async function openZone(session: SyncSession): Promise<void> {
   if (!isSameZone) {
     await zoneIndex.removeAll();
   }
+  if (accountId !== getState().zoneAccountId) {
+    // No clear from before the first sync with this account was meant for its other devices.
+    await session.discardClears();
+  }
   const pullPosition = isSameZone ? {} : { changeToken: null, lastPulledAt: null };
-  if (!saveState({ accountId, zoneId, ...pullPosition })) {
+  if (!saveState({ accountId, zoneId, zoneAccountId: accountId, ...pullPosition })) {
     throw new Error(`zoneId=${zoneId}: the state write failed`);
   }
 }

@@ -11,6 +11,8 @@ export interface SyncSession {
   clock: Clock;
   zoneIndex: ZoneIndex;
   replica: Replica;
+  /** Drops the history clears, once they have been applied to this device's entries. */
+  discardClears(): Promise<void>;
   getState(): SyncState;
   /** Returns false after a failed write. */
   saveState(changes: Partial<SyncState>): boolean;

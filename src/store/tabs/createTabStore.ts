@@ -52,8 +52,11 @@ export type TabStore = StoreApi<TabState>;
 
 function applyTabChanges(tab: Tab, changes: TabChanges, currentTime: number): Tab {
   const changedTab = { ...tab, ...changes };
-  if (changedTab.url === tab.url && changedTab.title === tab.title) {
-    return changedTab;
+  if (changedTab.url === tab.url) {
+    // A page renames itself without the user, which must not outrank an edit on another device.
+    return changedTab.title === tab.title
+      ? changedTab
+      : { ...changedTab, updatedAt: tab.updatedAt + 1 };
   }
   const updatedAt = getNextUpdatedAt(currentTime, tab.updatedAt);
   return { ...changedTab, host: getHost(changedTab.url), updatedAt };

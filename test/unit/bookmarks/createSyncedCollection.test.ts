@@ -100,7 +100,7 @@ test('sorts thousands of records newest first', async () => {
   const collection = await loadCollection();
   const times = Array.from({ length: 5000 }, (_, index) => (index * 7919) % 4001);
 
-  await collection.putRecords(times.entries(), ([index, time]) => createRecord(`${index}`, time));
+  await collection.addRecords(times.entries(), ([index, time]) => createRecord(`${index}`, time));
 
   expect(collection.getItems().map(item => item.time)).toEqual(
     times.sort((first, second) => second - first),
@@ -123,7 +123,7 @@ test('lists exactly the stored records after interleaved single and bulk changes
         const actions = {
           put: () => collection.putRecord(record),
           delete: () => collection.deleteRecord(id),
-          bulkPut: () => collection.putRecords([record], input => input),
+          bulkPut: () => collection.addRecords([record], input => input),
           bulkDelete: () => collection.deleteRecords([id]),
           yield: () => undefined,
         };

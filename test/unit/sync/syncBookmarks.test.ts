@@ -238,3 +238,20 @@ describe('deletions', () => {
     expect(getFavoriteUrls(relaunched)).toEqual([PAGE_URL]);
   });
 });
+
+test('an imported duplicate does not replace the bookmark of another device', async () => {
+  const { cloud, first } = await createPairWithFavorite();
+  const newDevice = await addDevice(cloud);
+  advanceClocks(1000, first, newDevice);
+  const [{ kind, url, host, createdAt, title }] = first.bookmarks.getState().favorites;
+  await newDevice.bookmarks
+    .getState()
+    .addBookmarks([
+      { kind, url, host, createdAt: createdAt + 1000, title: 'Imported', isRead: false },
+    ]);
+
+  await turnSyncOn(newDevice);
+  await syncDevices(first);
+
+  expect([first, newDevice].map(getFavoriteTitles)).toEqual([[title], [title]]);
+});

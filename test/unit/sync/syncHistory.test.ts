@@ -1,6 +1,7 @@
 import { DAY_MS } from 'src/domain/syncedRecord';
 import type { FakeCloud } from 'test/fakes/createFakeCloud';
 import {
+  addDevice,
   advanceClocks,
   createDevicePair,
   getHistoryUrls,
@@ -171,4 +172,16 @@ test('erases the time of a cleared visit from the sync area', async () => {
 
   expect(JSON.stringify([...(storage.valuesByArea.get('sync') ?? [])])).not.toContain(visitTime);
   expect(storage.erasedAreas).toContain('sync');
+});
+
+test('a clear made before sync was first on leaves the history of other devices', async () => {
+  const { cloud, first } = await createPairWithVisit();
+  const newDevice = await addDevice(cloud);
+  advanceClocks(DAY_MS, first, newDevice);
+  await newDevice.history.getState().clearHistory('all');
+
+  await turnSyncOn(newDevice);
+  await syncDevices(first);
+
+  expect([first, newDevice].map(getHistoryUrls)).toEqual([[PAGE_URL], [PAGE_URL]]);
 });

@@ -169,3 +169,29 @@ test('stores nothing about a private tab in the sync area', async () => {
 
   expect(first.services.storage.valuesByArea.get('sync')?.size).toBe(0);
 });
+
+describe('a page that only changes its title', () => {
+  test.each([
+    ['after', true],
+    ['before', false],
+  ])('does not reopen a tab closed elsewhere, %s the close arrives', async (_order, hasPulled) => {
+    const { first, second, tabId } = await createPairWithTab();
+    second.tabs.getState().closeTab(tabId);
+    await syncDevices(second, ...(hasPulled ? [first] : []));
+    advanceClocks(1000, first, second);
+
+    first.tabs.getState().updateTab(tabId, { title: 'Inbox (1)' });
+    await syncDevices(first, second);
+
+    expect(getTabUrls(second)).toEqual([]);
+  });
+
+  test('is renamed on the other device', async () => {
+    const { first, second, tabId } = await createPairWithTab();
+
+    first.tabs.getState().updateTab(tabId, { title: 'Inbox (1)' });
+    await syncDevices(first, second);
+
+    expect(second.tabs.getState().tabs.find(tab => tab.id === tabId).title).toBe('Inbox (1)');
+  });
+});

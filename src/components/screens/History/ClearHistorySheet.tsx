@@ -8,6 +8,7 @@ import type { ClearRange } from 'src/domain/history/historyClear';
 import { useStores } from 'src/hooks/appContext';
 import { useCloseAfter } from 'src/hooks/useCloseAfter';
 import { useSetting } from 'src/hooks/useSetting';
+import { useStore } from 'zustand';
 
 const RANGES: Choice<ClearRange>[] = [
   { value: 'lastHour', title: 'Last hour', icon: Clock },
@@ -15,11 +16,22 @@ const RANGES: Choice<ClearRange>[] = [
   { value: 'all', title: 'All history', icon: History },
 ];
 
+function describeScope(isSyncOn: boolean, hasSynced: boolean): string {
+  if (!hasSynced) {
+    return 'on this iPhone';
+  }
+  return isSyncOn
+    ? 'on all your devices'
+    : 'here, and on your other devices if you turn sync on again';
+}
+
 export function ClearHistorySheet(): ReactElement {
-  const { clearHistory } = useStores().history.getState();
+  const { history, sync } = useStores();
+  const { clearHistory } = history.getState();
   const { isRunning, closeAfter } = useCloseAfter();
   const [range, setRange] = useState<ClearRange>('lastHour');
-  const scope = useSetting('syncOn') ? 'on all your devices' : 'on this iPhone';
+  const hasSynced = useStore(sync, state => state.zoneId !== null);
+  const scope = describeScope(useSetting('syncOn'), hasSynced);
   return (
     <ConfirmationSheet
       title="Clear history?"

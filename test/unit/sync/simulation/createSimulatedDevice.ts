@@ -61,8 +61,12 @@ export function createSimulatedDevice(cloud: FakeCloud, log: WriteLog, clockOffs
     ] as const;
     for (const [recordType, collection] of collections) {
       collection.subscribeToLocalChanges(({ type, record }) => {
-        if (type === 'write') {
+        // Before the first sync, a clear stands only for the entries that it removes here.
+        const isLocalOnly = app.sync.getState().zoneId === null;
+        if (type === 'write' && !(isLocalOnly && recordType === 'historyClear')) {
           logWrite(recordType, record);
+        } else if (type === 'removal' && isLocalOnly && recordType === 'historyEntry') {
+          logWrite(recordType, { id: record.id, updatedAt: record.updatedAt + 1, deleted: true });
         }
       });
     }
