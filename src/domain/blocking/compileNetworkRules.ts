@@ -2,6 +2,7 @@ import { matchesAnyUrl } from 'src/domain/blocking/createUrlFilters';
 import {
   encodeNetworkRule,
   NON_CANONICAL_HOST_BLOCKS,
+  POPUP_EXCEPTION,
   TOP_FRAME_EXCEPTION,
 } from 'src/domain/blocking/encodeWebKitRule';
 import { splitIntoLists, type CompiledRules, type ForEach } from 'src/domain/blocking/ruleList';
@@ -19,6 +20,10 @@ function matchesEverything({ host, pattern, resourceTypes, ifDomains }: NetworkR
  */
 function getSortKey({ host }: NetworkRule): string {
   return host.charAt(0) || '~';
+}
+
+function getJson(rules: EncodedRule[]): string[] {
+  return rules.map(rule => rule.json);
 }
 
 /**
@@ -44,7 +49,8 @@ export async function compileNetworkRules(
     const rule = networkRuleSchema.safeParse(value).data;
     if (rule && !matchesEverything(rule)) {
       const group = rule.isException ? exceptions : getBlockGroup(rule);
-      encodeNetworkRule(rule).forEach(json => group.push({ host: rule.host, json }));
+      const namesPopup = rule.resourceTypes?.includes('popup');
+      encodeNetworkRule(rule).forEach(json => group.push({ host: rule.host, json, namesPopup }));
       ruleCount += 1;
     }
   });
@@ -55,8 +61,13 @@ export async function compileNetworkRules(
   }
   const lists: string[][] = [];
   for (const blocks of splitIntoLists(new Array<EncodedRule>().concat(...groups))) {
-    const rules = blocks.concat(await selectExceptions(blocks, exceptions, forEach));
-    lists.push([...rules.map(rule => rule.json), TOP_FRAME_EXCEPTION]);
+    lists.push([
+      ...getJson(blocks.filter(block => !block.namesPopup)),
+      POPUP_EXCEPTION,
+      ...getJson(blocks.filter(block => block.namesPopup)),
+      ...getJson(await selectExceptions(blocks, exceptions, forEach)),
+      TOP_FRAME_EXCEPTION,
+    ]);
   }
   return { lists, ruleCount };
 }

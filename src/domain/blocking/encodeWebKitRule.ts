@@ -21,6 +21,12 @@ export const NON_CANONICAL_HOST_BLOCKS = ['^[^:]+://[^/]*\\.[:/]', '^[^:]+://[^/
     }),
 );
 
+/** WebKit applies a rule without types to new windows too; only a `$popup` filter should stop one. */
+export const POPUP_EXCEPTION = JSON.stringify({
+  trigger: { 'url-filter': ANY_URL, 'resource-type': ['popup'] },
+  action: EXCEPTION_ACTION,
+});
+
 /** Ends a network list, so that the user can still navigate to a listed host. */
 export const TOP_FRAME_EXCEPTION = JSON.stringify({
   trigger: { 'url-filter': ANY_URL, 'resource-type': ['document'], 'load-context': ['top-frame'] },

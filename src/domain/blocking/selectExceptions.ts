@@ -4,6 +4,7 @@ export interface EncodedRule {
   /** The host that the rule is limited to, or an empty string for any host. */
   host: string;
   json: string;
+  namesPopup?: boolean;
 }
 
 /** `a.b.c` gives `a.b.c`, `b.c`, `c` and the empty string, which stands for any host. */

@@ -137,3 +137,20 @@ test('hides elements in a child frame', async () => {
     'sponsored',
   ]);
 });
+
+function countNewWindows(url) {
+  return compareWithControl(async () => {
+    await openPage(NEWS);
+    webKit.messages.length = 0;
+    await webKit.runScript(`window.open(${JSON.stringify(url)});`);
+    return webKit.messages.length;
+  });
+}
+
+test('opens a new window on a listed host', async () => {
+  expect(await countNewWindows('https://ads.example.com/')).toEqual({ control: 1, blocking: 1 });
+});
+
+test('blocks a new window that a $popup filter names', async () => {
+  expect(await countNewWindows('https://popups.example.net/')).toEqual({ control: 1, blocking: 0 });
+});

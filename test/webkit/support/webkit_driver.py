@@ -85,6 +85,8 @@ class Driver:
         self.view = WebKit2.WebView(web_context=self.context, user_content_manager=self.manager)
         # Like `allowsContentJavaScript` on iOS, this stops the page's scripts but not the app's.
         self.view.get_settings().set_enable_javascript_markup(is_javascript_enabled)
+        self.view.get_settings().set_javascript_can_open_windows_automatically(True)
+        self.view.connect("create", self._on_create)
         self.view.connect("decide-policy", self._on_decide_policy)
         self.view.connect("load-changed", self._on_load_changed)
         self.view.connect("load-failed", self._on_load_failed)
@@ -160,6 +162,10 @@ class Driver:
             if action.get_navigation_type() != WebKit2.NavigationType.OTHER:
                 self._attach_rule_lists(action.get_request().get_uri())
         return False
+
+    def _on_create(self, _view, action):
+        """Reports a new window as a message, and does not open it."""
+        write_line(message=f"window {action.get_request().get_uri()}")
 
     def _on_load_changed(self, _view, event):
         if event == WebKit2.LoadEvent.FINISHED and self.load_reply:
