@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities/decode';
 import { Tokenizer } from 'htmlparser2';
 
 export interface TagHandler {
@@ -9,6 +10,15 @@ export interface TagHandler {
 }
 
 /**
+ * `markup` runs from the attribute's name to the end of its value. Exports leave `&` unescaped in
+ * URLs, so only a reference with its semicolon is decoded: `&reg_id=5` is not `®_id=5`.
+ */
+function decodeAttribute(markup: string): string {
+  const text = markup.slice(markup.indexOf('=') + 1).trim();
+  return decodeHTMLStrict(text.startsWith('"') || text.startsWith("'") ? text.slice(1, -1) : text);
+}
+
+/**
  * Reports the tags of `html` as they are written. htmlparser2's Parser also tracks open elements,
  * which takes quadratic time on bookmark files, since they never close a `<DT>` or `<p>`.
  * The caller writes consecutive chunks of `html` to the result.
@@ -17,7 +27,7 @@ export function createTagTokenizer(html: string, handler: TagHandler): Tokenizer
   let tagName = '';
   let attributes = new Map<string, string>();
   let attributeName = '';
-  let attributeValue = '';
+  let attributeNameEndIndex = 0;
   const readName = (startIndex: number, endIndex: number) =>
     html.slice(startIndex, endIndex).toLowerCase();
   const reportOpenTag = () => handler.onOpenTag(tagName, attributes);
@@ -33,15 +43,12 @@ export function createTagTokenizer(html: string, handler: TagHandler): Tokenizer
       },
       onattribname(startIndex, endIndex) {
         attributeName = readName(startIndex, endIndex);
-        attributeValue = '';
+        attributeNameEndIndex = endIndex;
       },
-      onattribdata(startIndex, endIndex) {
-        attributeValue += html.slice(startIndex, endIndex);
-      },
-      onattribentity(codePoint) {
-        attributeValue += String.fromCodePoint(codePoint);
-      },
-      onattribend: () => attributes.set(attributeName, attributeValue),
+      onattribdata: ignoreToken,
+      onattribentity: ignoreToken,
+      onattribend: (_quote, endIndex) =>
+        attributes.set(attributeName, decodeAttribute(html.slice(attributeNameEndIndex, endIndex))),
       onopentagend: reportOpenTag,
       onselfclosingtag: reportOpenTag,
       onclosetag: (startIndex, endIndex) => handler.onCloseTag(readName(startIndex, endIndex)),

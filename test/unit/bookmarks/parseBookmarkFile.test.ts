@@ -113,3 +113,14 @@ test.each([
     expect.objectContaining({ reason: 'notBookmarks' }),
   );
 });
+
+test.each(['&reg_id=5', '&sect_id=2', '&not_found=1', '&times[]=1', '&copy'])(
+  'keeps the unescaped parameter %s in a URL',
+  parameter => {
+    const url = `https://example.com/?a=1${parameter}`;
+
+    expect(parseBookmarkFile(`<DL><DT><A HREF="${url}">Page</A></DL>`).links).toMatchObject([
+      { url },
+    ]);
+  },
+);
