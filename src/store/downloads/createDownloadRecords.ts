@@ -26,6 +26,12 @@ export interface DownloadRecords {
   /** Changes the displayed record only. */
   updateProgress(id: string, bytesDone: number): void;
   removeRecord(id: string): void;
+  /** Removes the failed private downloads, and the source of those still running. */
+  forgetPrivateSources(): void;
+}
+
+function removeSource(download: Download): Download {
+  return { ...download, sourceUrl: '', host: '' };
 }
 
 export function createDownloadRecords(
@@ -60,7 +66,7 @@ export function createDownloadRecords(
       table.remove(download.id);
       return download;
     }
-    const record = isPrivate ? { ...download, sourceUrl: '', host: '' } : download;
+    const record = isPrivate ? removeSource(download) : download;
     table.write(record.id, record);
     return record;
   }
@@ -100,6 +106,14 @@ export function createDownloadRecords(
         const bytesTotal = bytesDone > (download.bytesTotal ?? 0) ? null : download.bytesTotal;
         replaceRecord({ ...download, bytesDone, bytesTotal });
       }
+    },
+    forgetPrivateSources() {
+      const isPrivate = ({ id }: Download): boolean => getOrigin(id).isPrivate;
+      setRecords(
+        getRecords()
+          .filter(download => !(isPrivate(download) && download.state === 'failed'))
+          .map(download => (isPrivate(download) ? removeSource(download) : download)),
+      );
     },
     removeRecord(id) {
       table.remove(id);

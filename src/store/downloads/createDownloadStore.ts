@@ -3,6 +3,7 @@ import type { Download } from 'src/domain/downloads/download';
 import { DOWNLOAD_ERRORS } from 'src/domain/downloads/downloadErrors';
 import { getUrlFileName } from 'src/domain/downloads/fileNames';
 import { isRecordableUrl } from 'src/domain/pages/recordLimits';
+import { hasPrivateSessionEnded } from 'src/domain/tabs/closeTabs';
 import type { StoreContext } from 'src/store/createStoreContext';
 import { createDownloadDeleter } from 'src/store/downloads/createDownloadDeleter';
 import { createDownloadFiles } from 'src/store/downloads/createDownloadFiles';
@@ -43,6 +44,11 @@ export function createDownloadStore(context: StoreContext, tabs: TabStore): Down
     const queue = createTransferQueue(context, records, files);
     const offers = createDownloadOffers(context, tabs, offer => set({ offer }));
     const deleteWithUndo = createDownloadDeleter(context, records, files);
+    tabs.subscribe((tabSet, previousTabSet) => {
+      if (hasPrivateSessionEnded(previousTabSet, tabSet)) {
+        records.forgetPrivateSources();
+      }
+    });
 
     function addDownload(
       url: string,

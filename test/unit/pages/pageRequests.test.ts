@@ -184,3 +184,16 @@ test('a page that forges long presses cannot reopen the link menu', async () => 
 
   expect(app.linkMenu.getState().link).toBeNull();
 });
+
+test('a cancelled private download is removed with the last private tab', async () => {
+  const app = await launchStores();
+  app.tabs.getState().setPrivateMode(true);
+  app.downloads
+    .getState()
+    .startDownload({ url: `${FIRST_URL}report.pdf`, tabId: app.getActiveTabId() });
+  app.downloads.getState().downloadIds.forEach(app.downloads.getState().cancelDownload);
+
+  app.tabs.getState().closeAllTabs();
+
+  expect(app.downloads.getState().downloadIds).toEqual([]);
+});
