@@ -32,10 +32,10 @@ def get_current_version(session: Session) -> str | None:
 
 
 def serialize_response(content: RuleSetContent, version: str, fetched_at: datetime) -> bytes:
-    if len(content.rules) > MAX_RULE_COUNT:
-        raise OperatorError(
-            f"rule_count={len(content.rules)} exceeds MAX_RULE_COUNT={MAX_RULE_COUNT}"
-        )
+    hiding_arrays = dict(content.hiding_rules or {}).values()
+    rule_count = len(content.rules) + sum(len(rules) for rules in hiding_arrays)
+    if rule_count > MAX_RULE_COUNT:
+        raise OperatorError(f"rule_count={rule_count} exceeds MAX_RULE_COUNT={MAX_RULE_COUNT}")
     response = RuleSetResponse(
         version=version,
         fetched_at=fetched_at.replace(microsecond=0),

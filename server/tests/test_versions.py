@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from app.errors import OperatorError
-from app.schemas import NetworkRule, RuleSetContent
+from app.schemas import GenericHidingRule, HidingRules, NetworkRule, RuleSetContent
 from app.versions import (
     MAX_RESPONSE_BYTES,
     MAX_RULE_COUNT,
@@ -34,6 +34,21 @@ def test_concurrent_publishes_get_consecutive_versions(engine):
 
 def test_refuses_more_rules_than_the_app_accepts():
     content = RuleSetContent(rules=[NetworkRule(host="a", pattern="")] * (MAX_RULE_COUNT + 1))
+
+    with pytest.raises(OperatorError, match="MAX_RULE_COUNT"):
+        serialize_response(content, "2024.05.1", MAY_2024)
+
+
+def test_counts_hiding_rules_towards_the_limit_as_the_app_does():
+    content = RuleSetContent(
+        rules=[NetworkRule(host="a", pattern="")] * MAX_RULE_COUNT,
+        hiding_rules=HidingRules(
+            generic=[GenericHidingRule(selectors=[".ad"])],
+            generic_exceptions=[],
+            specific=[],
+            exceptions=[],
+        ),
+    )
 
     with pytest.raises(OperatorError, match="MAX_RULE_COUNT"):
         serialize_response(content, "2024.05.1", MAY_2024)

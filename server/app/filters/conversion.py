@@ -14,12 +14,23 @@ from app.filters.skipping import SkippedFilterError, SkipReason
 from app.schemas import HidingRules, RuleSetContent
 from app.sources import FilterList
 
+URL_SYNTAX_CHARACTERS = frozenset("/.^*|?&=_-")
+
 
 @dataclass(frozen=True)
 class Conversion:
     content: RuleSetContent
     hiding_filter_count: int
     skipped_counts: Counter[SkipReason]
+
+
+def is_plain_text(item: NetworkFilter | HidingFilter) -> bool:
+    """True for a line of an error body, such as `Forbidden` or `{`, that parses as a filter."""
+    return (
+        isinstance(item, NetworkFilter)
+        and item == NetworkFilter(host="", pattern=item.pattern)
+        and URL_SYNTAX_CHARACTERS.isdisjoint(item.pattern)
+    )
 
 
 def collect_filters(
@@ -34,7 +45,7 @@ def collect_filters(
                 skipped_counts[entry] += 1
             else:
                 filters.append(entry)
-        if len(filters) == previous_count:
+        if all(is_plain_text(item) for item in filters[previous_count:]):
             raise OperatorError(f"source={filter_list.name!r}: the list has no usable filter")
     distinct_filters = list(dict.fromkeys(filters))
     skipped_counts[SkipReason.DUPLICATE] += len(filters) - len(distinct_filters)

@@ -70,7 +70,16 @@ def test_refuses_a_malformed_conditional(lines):
         get_rules(*lines)
 
 
-@pytest.mark.parametrize("text", ["! Title: Empty", "404 Not Found", '{"error":"quota"}'])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "! Title: Empty",
+        "404 Not Found",
+        '{"error":"quota"}',
+        '{\n  "message": "Not Found"\n}',
+        "Forbidden",
+    ],
+)
 def test_refuses_a_list_without_filters_even_beside_a_valid_list(text):
     with pytest.raises(OperatorError, match="no usable filter"):
         convert_texts("||a.example^", text)
