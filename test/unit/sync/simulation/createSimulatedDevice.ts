@@ -30,11 +30,13 @@ export function createSimulatedDevice(cloud: FakeCloud, log: WriteLog, clockOffs
   const services = { ...createFakeServices(), syncStore: createFakeSyncStore(cloud) };
   services.clock.time += clockOffset;
   const writtenVersions: SyncRecord[] = [];
-  /** The latest `updatedAt` that this device has pulled or written, by record id. */
-  const knownTimes = new Map<string, number>();
+  /** The latest version that this device has pulled or written, by record id. */
+  const knownVersions = new Map<string, SyncRecord>();
 
-  function noteVersion({ id, updatedAt }: SyncRecord) {
-    knownTimes.set(id, Math.max(updatedAt, knownTimes.get(id) ?? 0));
+  function noteVersion(version: SyncRecord) {
+    if (version.updatedAt >= (knownVersions.get(version.id)?.updatedAt ?? 0)) {
+      knownVersions.set(version.id, version);
+    }
   }
 
   function logWrite(type: RecordType, record: SyncedRecord) {
@@ -90,9 +92,18 @@ export function createSimulatedDevice(cloud: FakeCloud, log: WriteLog, clockOffs
     },
 
     /** Tabs have no log of local changes, so the caller names the tab that its action changed. */
-    logTabWrite(id: string) {
+    logTabWrite(id: string, isTitleOnly = false) {
       const tab = findTab(device.app.tabs.getState(), id);
-      const knownTime = knownTimes.get(createRecordId('tab', id)) ?? 0;
+      const { updatedAt: knownTime = 0, payload } =
+        knownVersions.get(createRecordId('tab', id)) ?? {};
+      if (
+        isTitleOnly &&
+        knownTime >= tab.updatedAt &&
+        JSON.parse(payload || '{}').url !== tab.url
+      ) {
+        // A new title does not replace a close or a navigation that the device has pulled.
+        return;
+      }
       const updatedAt = getNextUpdatedAt(tab?.updatedAt ?? services.clock.time, knownTime);
       logWrite(
         'tab',

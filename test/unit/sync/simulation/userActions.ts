@@ -86,7 +86,7 @@ const navigateTab: UserAction = (device, random) => {
     device.app.tabs
       .getState()
       .updateTab(tab.id, { ...link, title: `${tab.updatedAt} ${link.title}` });
-    device.logTabWrite(tab.id);
+    device.logTabWrite(tab.id, link.url === tab.url);
   }
 };
 
