@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FadeInView } from 'src/components/common/FadeInView';
 import { GlowBackground } from 'src/components/common/GlowBackground';
 import { KeyboardLayout } from 'src/components/common/KeyboardLayout';
@@ -8,6 +7,7 @@ import { PillButton } from 'src/components/common/PillButton';
 import { ThemedText } from 'src/components/common/ThemedText';
 import { ToastView } from 'src/components/common/ToastView';
 import { Toolbar } from 'src/components/common/Toolbar';
+import { useKeyboardHeight } from 'src/hooks/useKeyboardHeight';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useAppNavigation } from 'src/routes/routeTypes';
 import { READING_AREA_RATIO, SPACING } from 'src/theme/metrics';
@@ -36,7 +36,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { topInset, sidePadding, readingAreaHeight } = useScreenLayout();
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const minHeight = readingAreaHeight - keyboardHeight * READING_AREA_RATIO - leadingLabelHeight;
   const collapseOffset = (minHeight - topInset - COMPACT_TITLE_HEIGHT) / 2;

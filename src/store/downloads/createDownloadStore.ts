@@ -4,6 +4,7 @@ import { DOWNLOAD_ERRORS } from 'src/domain/downloads/downloadErrors';
 import { getUrlFileName } from 'src/domain/downloads/fileNames';
 import { isRecordableUrl } from 'src/domain/pages/recordLimits';
 import { hasPrivateSessionEnded } from 'src/domain/tabs/closeTabs';
+import { findTab } from 'src/domain/tabs/tabSet';
 import type { StoreContext } from 'src/store/createStoreContext';
 import { createDownloadDeleter } from 'src/store/downloads/createDownloadDeleter';
 import { createDownloadFiles } from 'src/store/downloads/createDownloadFiles';
@@ -91,7 +92,7 @@ export function createDownloadStore(context: StoreContext, tabs: TabStore): Down
         const url = requestedUrl.startsWith('blob:')
           ? requestedUrl
           : parseWebUrl(requestedUrl)?.href;
-        const tab = tabs.getState().tabs.find(({ id }) => id === tabId);
+        const tab = findTab(tabs.getState(), tabId);
         if (!url || !tab) {
           toasts.getState().showError('Couldn’t start the download');
           return;

@@ -2,6 +2,7 @@ import { getHost, parseWebUrl, removeCredentials } from 'src/domain/address/pars
 import { isInTimeRange, type TimeRange } from 'src/domain/history/historyClear';
 import { isRecordableUrl } from 'src/domain/pages/recordLimits';
 import type { Tab } from 'src/domain/tabs/tab';
+import { findTab } from 'src/domain/tabs/tabSet';
 import type { StoreContext } from 'src/store/createStoreContext';
 import { forEachInSlices } from 'src/store/forEachInSlices';
 import type { PageChannel } from 'src/store/pageFeatures/createPageChannel';
@@ -59,7 +60,8 @@ export function createFaviconStore(
   }
 
   function findNormalTab(tabId: string): Tab | undefined {
-    return tabs.getState().tabs.find(tab => tab.id === tabId && !tab.isPrivate);
+    const tab = findTab(tabs.getState(), tabId);
+    return tab?.isPrivate ? undefined : tab;
   }
 
   function advanceRevision(): void {

@@ -3,12 +3,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { PillInput } from 'src/components/common/PillInput';
 import { RoundButton } from 'src/components/common/RoundButton';
 import { ThemedText } from 'src/components/common/ThemedText';
 import { useStores } from 'src/hooks/appContext';
 import { useAnnouncement } from 'src/hooks/useAnnouncement';
+import { useKeyboardHeight } from 'src/hooks/useKeyboardHeight';
 import { useScreenLayout } from 'src/hooks/useScreenLayout';
 import { useHandDirection, useSetting } from 'src/hooks/useSetting';
 import { SPACING } from 'src/theme/metrics';
@@ -30,7 +30,7 @@ export function FindField({
 }: FindFieldProps): ReactElement {
   const { result, findText, moveToMatch, closeFind } = useStore(useStores().find);
   const flexDirection = useHandDirection();
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const { barHeight } = useScreenLayout();
   const heightBelowPage = useSetting('barHidden') ? 0 : barHeight;
   const [query, setQuery] = useState('');
